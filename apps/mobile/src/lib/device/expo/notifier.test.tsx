@@ -1,5 +1,5 @@
 import * as Expo from "expo-notifications";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { Platform } from "react-native";
 
 import { CHANNELS } from "../notifier";
