@@ -5,6 +5,7 @@ import supplicationHadiths from "@/assets/content/supplication-hadiths.json";
 import supplications from "@/assets/content/supplications.json";
 import type { HadithRecord, SupplicationRecord } from "@/lib/content/types";
 
+import { checkArticles } from "./articles";
 import { checkHadith } from "./hadiths";
 import { readReference } from "./reference";
 import { SETTLED_VOWELS } from "./settled-vowels";
@@ -22,6 +23,7 @@ const hadiths = [...supplicationHadiths, ...articleHadiths] as HadithRecord[];
 const problems = [
   ...checkSupplications(supplications as SupplicationRecord[], reference),
   ...hadiths.flatMap((hadith) => checkHadith(hadith, reference)),
+  ...checkArticles(folder),
 ];
 
 for (const { subject, ours, theirs, reason } of SETTLED_VOWELS) {
@@ -34,6 +36,6 @@ if (problems.length > 0) {
   process.exitCode = 1;
 } else {
   console.log(
-    `${supplications.length} supplications and ${hadiths.length} narrations agree with the reference.`,
+    `${supplications.length} supplications, ${hadiths.length} narrations and the articles' sources agree with the reference.`,
   );
 }

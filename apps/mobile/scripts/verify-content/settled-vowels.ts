@@ -14,4 +14,16 @@ export const SETTLED_VOWELS: SettledVowels[] = [
     theirs: "فَالَجِ",
     reason: "The word for paralysis is falij, and as an indefinite genitive it takes tanwin.",
   },
+  {
+    subject: "bukhari:1959",
+    ours: "أَقَضَوْا",
+    theirs: "أَقْضَوْا",
+    reason: "It is the question particle before qadaw: did they make it up?",
+  },
+  {
+    subject: "muslim:1137",
+    ours: "عَنِ",
+    theirs: "عَنْ",
+    reason: "The nun takes a kasra before the joining alif of Ibn.",
+  },
 ];
