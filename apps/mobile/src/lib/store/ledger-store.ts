@@ -1,0 +1,196 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { Services } from "@/lib/device/services";
+import { noteChange } from "@/lib/rules/backup/freshness";
+import type { Day, Month } from "@/lib/rules/calendar/days";
+import { wallClock } from "@/lib/rules/calendar/zone";
+import { emptyLedger, type Ledger } from "@/lib/rules/ledger";
+import { loadedMonth, MonthNotLoaded } from "@/lib/rules/prayers/history";
+import { recentMonths } from "@/lib/rules/prayers/progress";
+import { isRefusal, type Refusal, type Rule } from "@/lib/rules/rule";
+import { firstRunLanguage } from "@/lib/rules/settings";
+
+import { coalesced, createQueue } from "./queue";
+import { NewerStore } from "./stored-format";
+import { createVault, type OnProgress } from "./vault";
+
+const SAVE_RETRY_MS = 5000;
+
+export type LedgerState = {
+  phase: "opening" | "ready" | "unreadable" | "newer";
+  ledger: Ledger;
+  /** Its month of history and the one before are always loaded. */
+  today: Day;
+  saveFailed: boolean;
+};
+
+export type Change = { before: Ledger; after: Ledger };
+
+export type LedgerStore = Pick<
+  StoreApi<LedgerState>,
+  "getState" | "getInitialState" | "subscribe"
+> & {
+  /** Reads the stored data. After a failure, it tries again. */
+  open(): Promise<void>;
+  /** Applies a rule, first loading any history that it needs. Rules apply in the order given. */
+  act(rule: Rule): Promise<Change | Refusal>;
+  /** What `act` would do, without doing it. */
+  preview(rule: Rule): Promise<Change | Refusal>;
+  loadMonths(months: readonly Month[]): Promise<void>;
+  /** Brings `today` in line with the clock. */
+  followClock(): Promise<void>;
+  /** Resolves once saving the present state has been tried. */
+  save(): Promise<void>;
+  /** The ledger with all of its history, which is not kept in memory afterwards. */
+  readWhole(onProgress?: OnProgress): Promise<Ledger>;
+  /** Replaces everything in one step, or rejects and changes nothing. */
+  replace(whole: Ledger, onProgress?: OnProgress): Promise<void>;
+  /** Leaves no key in storage. */
+  wipe(): Promise<void>;
+};
+
+export function createLedgerStore({
+  clock,
+  storage,
+  system,
+}: Pick<Services, "clock" | "storage" | "system">): LedgerStore {
+  const vault = createVault(storage);
+  // Actions have a queue of their own, so that a tap never waits for the previous tap's save.
+  const inTurn = createQueue();
+  const onDisk = createQueue();
+  const readToday = (): Day => wallClock(clock.now(), clock.zone()).day;
+  const { getState, getInitialState, setState, subscribe } = createStore<LedgerState>(() => ({
+    phase: "opening",
+    ledger: emptyLedger(firstRunLanguage(system.firstLanguage())),
+    today: readToday(),
+    saveFailed: false,
+  }));
+
+  /** Until storage has been read or knowingly replaced, nothing may be written over it. */
+  let opened = false;
+  let unsaved = false;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  const save = coalesced(onDisk, async () => {
+    if (!opened || !unsaved) return;
+    clearTimeout(retry);
+    unsaved = false;
+    try {
+      await vault.save(getState().ledger);
+      if (getState().saveFailed) setState({ saveFailed: false });
+    } catch {
+      unsaved = true;
+      retry = setTimeout(save, SAVE_RETRY_MS);
+      setState({ saveFailed: true });
+    }
+  });
+
+  async function withMonths(
+    ledger: Ledger,
+    months: readonly Month[],
+    onProgress?: OnProgress,
+  ): Promise<Ledger> {
+    const missing = months.filter((month) => !loadedMonth(ledger, month));
+    if (missing.length === 0) return ledger;
+    const history = { ...ledger.history };
+    for (const [index, month] of missing.entries()) {
+      history[month] = await onDisk(() => vault.readMonth(month)).catch((error: unknown) => {
+        setState({ phase: "unreadable" });
+        throw error;
+      });
+      onProgress?.((index + 1) / missing.length);
+    }
+    return { ...ledger, history };
+  }
+
+  /** False if some of the history could not be read. */
+  async function load(months: readonly Month[]): Promise<boolean> {
+    const state = getState();
+    const today = readToday();
+    const wanted = today === state.today ? months : [...months, ...recentMonths(today)];
+    const ledger = await withMonths(state.ledger, wanted).catch(() => null);
+    if (ledger && (ledger !== state.ledger || today !== state.today)) setState({ ledger, today });
+    return ledger !== null;
+  }
+
+  async function run(rule: Rule, needed: readonly Month[] = []): Promise<Change | Refusal> {
+    if (!(await load(needed)) || !opened) return "unreadable";
+    const { ledger: before, today } = getState();
+    const timestamp = new Date(clock.now()).toISOString();
+    try {
+      const after = rule(before, { today, timestamp, newId: system.newId });
+      return isRefusal(after) ? after : { before, after };
+    } catch (error) {
+      if (error instanceof MonthNotLoaded) return run(rule, [error.month]);
+      throw error;
+    }
+  }
+
+  /** Runs on the disk's queue, so that no save of the old state can slip in behind it. */
+  async function overwrite(whole: Ledger, onProgress?: OnProgress): Promise<void> {
+    try {
+      await vault.save(whole, onProgress);
+    } catch (error) {
+      // The new head may have landed all the same, so the old one is written again.
+      unsaved = true;
+      void save();
+      throw error;
+    }
+    opened = true;
+    unsaved = false;
+    const today = readToday();
+    const recent = recentMonths(today);
+    const history = Object.fromEntries(
+      Object.entries(whole.history).filter(([month]) => recent.includes(month)),
+    );
+    setState({ phase: "ready", ledger: { ...whole, history }, today, saveFailed: false });
+  }
+
+  async function open(): Promise<void> {
+    if (opened) return setState({ phase: "ready" });
+    try {
+      const today = readToday();
+      const stored = (await onDisk(vault.open)) ?? getState().ledger;
+      const ledger = await withMonths(stored, recentMonths(today));
+      opened = true;
+      setState({ phase: "ready", ledger, today });
+    } catch (error) {
+      setState({ phase: error instanceof NewerStore ? "newer" : "unreadable" });
+    }
+  }
+
+  async function act(rule: Rule): Promise<Change | Refusal> {
+    const result = await run(rule);
+    if (!isRefusal(result) && result.after !== result.before) {
+      setState({ ledger: noteChange(result.before, result.after, getState().today) });
+      unsaved = true;
+      void save();
+    }
+    return result;
+  }
+
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    save,
+    open: () => inTurn(open),
+    act: (rule) => inTurn(() => act(rule)),
+    preview: (rule) => inTurn(() => run(rule)),
+    loadMonths: (months) => inTurn(async () => void (await load(months))),
+    followClock: () => inTurn(async () => void (await load([]))),
+    readWhole: (onProgress) =>
+      inTurn(() => {
+        const { ledger } = getState();
+        return withMonths(ledger, Object.keys(ledger.monthlyChange), onProgress);
+      }),
+    replace: (whole, onProgress) => inTurn(() => onDisk(() => overwrite(whole, onProgress))),
+    wipe: () =>
+      inTurn(() =>
+        onDisk(async () => {
+          await overwrite(emptyLedger(getState().ledger.settings.language));
+          await vault.removeKeys();
+        }),
+      ),
+  };
+}
