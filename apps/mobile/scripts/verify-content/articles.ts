@@ -4,10 +4,11 @@ import { join } from "node:path";
 import { articles, booksOf, citedPassages, findVerse } from "@/lib/content/articles";
 import type { Evidence, PassageId } from "@/lib/content/articles";
 
-type FiqhReference = {
-  verses: Record<string, { simple: string }>;
+import { compareVerbatim } from "./compare";
+import type { Reference } from "./reference";
+
+type FiqhReference = Pick<Reference, "verses" | "hadiths"> & {
   passages: Record<PassageId, { work: string; author: string }>;
-  hadiths: Record<string, unknown>;
 };
 
 /** Lists where the articles' verses, citations and evidence disagree with the reference. */
@@ -36,7 +37,7 @@ function checkEvidence({ kind, id }: Evidence, reference: FiqhReference): string
   const tanzil = reference.verses[id];
   if (!verse) return [`verse ${id} is not bundled`];
   if (!tanzil) return [`verse ${id} is not in the reference`];
-  return verse.text === tanzil.simple ? [] : [`verse ${id} differs from Tanzil's simple text`];
+  return compareVerbatim(`verse ${id}`, verse.text, tanzil.simple);
 }
 
 function checkPassage(id: PassageId, reference: FiqhReference): string[] {
