@@ -1,4 +1,5 @@
 const { AndroidConfig, withAndroidManifest } = require("expo/config-plugins");
+
 const writeAndroidXml = require("./write-android-xml");
 
 const DOMAINS = ["root", "file", "database", "sharedpref", "external"];

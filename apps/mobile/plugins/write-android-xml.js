@@ -1,4 +1,5 @@
 const path = require("node:path");
+
 const { withDangerousMod, XML } = require("expo/config-plugins");
 
 /** Writes a file of our own under `android/app/src`, where Expo has no mod for it. */

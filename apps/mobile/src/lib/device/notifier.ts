@@ -13,6 +13,8 @@ export type NotificationDetails = {
   destination: string;
   /** Shows the Yes and No buttons. */
   asks: boolean;
+  /** Repeats every day at this `HH:mm` on the wall clock, from one slot. */
+  dailyAt?: string;
 };
 
 export type ScheduledNotification = {

@@ -24,7 +24,7 @@ export type PlayerStatus = {
 };
 
 export type Player = {
-  /** Plays the list from `index`. Resolves to false, changing nothing, if a recording is missing. */
+  /** Plays the list from `index`. False if a recording is missing or the phone refuses. */
   start(tracks: readonly Track[], index: number): Promise<boolean>;
   play(): void;
   pause(): void;

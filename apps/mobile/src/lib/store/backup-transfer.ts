@@ -1,4 +1,5 @@
 import type { Files } from "@/lib/device/files";
+import { breathe } from "@/lib/queue";
 import type { Stepped } from "@/lib/rules/backup/format";
 import { noteExport } from "@/lib/rules/backup/freshness";
 import { checkBackupSize, readBackup } from "@/lib/rules/backup/read";
@@ -6,7 +7,6 @@ import { writeBackup } from "@/lib/rules/backup/write";
 import type { Ledger } from "@/lib/rules/ledger";
 
 import type { LedgerStore } from "./ledger-store";
-import { breathe } from "./queue";
 import type { OnProgress } from "./vault";
 
 async function runSteps<Result>(work: Stepped<Result>, onProgress: OnProgress): Promise<Result> {

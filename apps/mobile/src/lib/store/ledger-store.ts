@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Services } from "@/lib/device/services";
+import { coalesced, createQueue } from "@/lib/queue";
 import { noteChange } from "@/lib/rules/backup/freshness";
 import type { Day, Month } from "@/lib/rules/calendar/days";
 import { wallClock } from "@/lib/rules/calendar/zone";
@@ -10,7 +11,6 @@ import { recentMonths } from "@/lib/rules/prayers/progress";
 import { isRefusal, type Refusal, type Rule } from "@/lib/rules/rule";
 import { firstRunLanguage } from "@/lib/rules/settings";
 
-import { coalesced, createQueue } from "./queue";
 import { NewerStore } from "./stored-format";
 import { createVault, type OnProgress } from "./vault";
 

@@ -3,7 +3,7 @@ import {
   type NotificationRequest,
   type NotificationRequestInput,
 } from "expo-notifications";
-import { z } from "zod";
+import * as z from "zod";
 
 import { CHANNELS, type ScheduledNotification } from "../notifier";
 
@@ -16,6 +16,7 @@ const payloadSchema = z.object({
     date: z.string(),
     destination: z.string(),
     asks: z.boolean(),
+    dailyAt: z.string().optional(),
   }),
 });
 
@@ -25,6 +26,7 @@ const payloadSchema = z.object({
  */
 export function toRequest(notification: ScheduledNotification): NotificationRequestInput {
   const { id, fireAt, title, body, details } = notification;
+  const { channel: channelId, dailyAt } = details;
   return {
     identifier: id,
     content: {
@@ -34,7 +36,14 @@ export function toRequest(notification: ScheduledNotification): NotificationRequ
       data: { payload: JSON.stringify({ fireAt, details }) },
       ...(details.asks && { categoryIdentifier: YES_NO_CATEGORY }),
     },
-    trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: details.channel },
+    trigger: dailyAt
+      ? {
+          type: SchedulableTriggerInputTypes.DAILY,
+          hour: Number(dailyAt.slice(0, 2)),
+          minute: Number(dailyAt.slice(3)),
+          channelId,
+        }
+      : { type: SchedulableTriggerInputTypes.DATE, date: fireAt, channelId },
   };
 }
 

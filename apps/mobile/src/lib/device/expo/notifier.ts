@@ -20,6 +20,8 @@ import {
 } from "expo-notifications";
 import { Platform } from "react-native";
 
+import { createQueue } from "@/lib/queue";
+
 import {
   CHANNELS,
   type NotificationResponse,
@@ -44,7 +46,8 @@ export function createExpoNotifier(): Notifier {
   });
 
   let armed: "exact" | "inexact" | null = null;
-  let lastCall: Promise<unknown> = Promise.resolve();
+  // Calls take turns, so that `rearm` cannot bring back what was just cancelled or replaced.
+  const inTurn = createQueue();
 
   /**
    * On Android the list is the library's own file, not the system's alarms. A force stop,
@@ -57,13 +60,6 @@ export function createExpoNotifier(): Notifier {
     if (armed === wanted) return;
     const accepted = await Promise.all(notifications.map(submit));
     if (accepted.every(Boolean)) armed = wanted;
-  }
-
-  /** Calls take turns, so that `rearm` cannot bring back what was just cancelled or replaced. */
-  function inTurn<Result>(call: () => Promise<Result>): Promise<Result> {
-    const result = lastCall.then(call, call);
-    lastCall = result;
-    return result;
   }
 
   return {

@@ -55,6 +55,8 @@ export function dismissReminderOffer(type: MakeUpType): Rule {
 /** Notes what the system holds. A notification's id starts with its type. */
 export function recordScheduled(ids: readonly string[]): Rule {
   return (ledger) => {
+    // A run that ends just after Delete all must not put a key back in storage.
+    if (!ledger.settings.onboarded) return ledger;
     const reminders = keyed(REMINDER_TYPES, (type) => {
       const old = ledger.reminders[type];
       const scheduledIds = ids.filter((id) => id.startsWith(`${type}:`)).sort();

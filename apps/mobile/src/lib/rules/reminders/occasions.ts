@@ -1,3 +1,4 @@
+import { chosenDays, isOn } from "./choices";
 import { addDays, daysThrough, type Day } from "../calendar/days";
 import { reckoningOf } from "../calendar/hijri";
 import { closedDays } from "../calendar/seasons";
@@ -11,7 +12,6 @@ import { summariseDay } from "../prayers/daily-log";
 import { trackedTotal } from "../prayers/progress";
 import { REMINDER_TYPES, type Reminder, type ReminderType } from "../records";
 import { comingDueDays } from "../zakat/dues";
-import { chosenDays, isOn } from "./choices";
 
 /** A year, and the month that it takes for the last gap in it to be closed. */
 const HORIZON_DAYS = 366 + 30;

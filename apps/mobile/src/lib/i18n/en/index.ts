@@ -1,0 +1,3 @@
+import { basics } from "./basics";
+
+export const en = { ...basics };

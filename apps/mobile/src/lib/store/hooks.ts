@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { requiredContext } from "@/lib/required-context";
+import type { Day, Month } from "@/lib/rules/calendar/days";
+import type { Ledger } from "@/lib/rules/ledger";
+import { loadedMonth } from "@/lib/rules/prayers/history";
+
+import type { LedgerState } from "./ledger-store";
+import type { ReminderStatus } from "./reminder-sync";
+import type { Runtime } from "./runtime";
+
+export const [RuntimeContext, useRuntime] = requiredContext<Runtime>("Runtime");
+
+export function useLedgerState<Value>(select: (state: LedgerState) => Value): Value {
+  return useStore(useRuntime().store, useShallow(select));
+}
+
+/** Draws again only when the selected value changes, compared one level deep. */
+export function useLedger<Value>(select: (ledger: Ledger, today: Day) => Value): Value {
+  return useLedgerState(({ ledger, today }) => select(ledger, today));
+}
+
+export function useToday(): Day {
+  return useLedgerState(({ today }) => today);
+}
+
+/** Like `useLedger`, for what needs a month of history. Undefined until that month has loaded. */
+export function useLedgerMonth<Value>(
+  month: Month,
+  select: (ledger: Ledger) => Value,
+): Value | undefined {
+  const { store } = useRuntime();
+  const loaded = useLedger((ledger) => loadedMonth(ledger, month) !== undefined);
+  useEffect(() => {
+    if (!loaded) void store.loadMonths([month]);
+  }, [store, month, loaded]);
+  return useLedger((ledger) => (loadedMonth(ledger, month) ? select(ledger) : undefined));
+}
+
+export function useReminderStatus<Value>(select: (status: ReminderStatus) => Value): Value {
+  return useStore(useRuntime().reminders.status, useShallow(select));
+}
