@@ -59,9 +59,15 @@ function takeBack<Fields extends object>(
   return restored;
 }
 
+/** Excused days decide which logged prayers are owed, so the two count as one thing. */
+function prayersDiffer(a: Ledger, b: Ledger): boolean {
+  return a.prayerTotals !== b.prayerTotals || a.excusedPeriods !== b.excusedPeriods;
+}
+
 /** Undoes any action, as long as nothing that it touched has changed again. */
 export function reversal(before: Ledger, after: Ledger): Rule {
   return (now) => {
+    if (prayersDiffer(before, after) && prayersDiffer(after, now)) return "changedSince";
     // Other months may have been loaded since, so history is compared month by month.
     const history = takeBack(before.history, after.history, now.history);
     const restored =

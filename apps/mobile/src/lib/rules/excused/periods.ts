@@ -1,4 +1,4 @@
-import { daysBetween, daysThrough, earlier, later, type Day } from "../calendar/days";
+import { addDays, daysBetween, daysThrough, earlier, later, type Day } from "../calendar/days";
 import { reckoningOf } from "../calendar/hijri";
 import { latestRamadan } from "../calendar/seasons";
 import { answerRamadan, answersFrom } from "../fasts/ramadan";
@@ -36,29 +36,33 @@ export function periodsProblem(periods: readonly ExcusedPeriod[]): Refusal | nul
   return null;
 }
 
-/** Takes the period away with its corrections, so the prayers that it excused are owed again. */
-function withoutPeriod(ledger: Ledger, id: string): Ledger {
-  const period = ledger.excusedPeriods.find((other) => other.id === id);
-  if (!period) return ledger;
-  return daysOf(period).reduce<Ledger>(
-    (result, day) => withoutEvents(result, day, ({ source }) => source === "excused"),
-    { ...ledger, excusedPeriods: ledger.excusedPeriods.filter((other) => other !== period) },
-  );
-}
-
-/** Adds or changes a period. Prayers logged as missed in it are corrected, down to zero at most. */
-export function savePeriod(period: ExcusedPeriod): Rule {
+/**
+ * Replaces one period, or removes it. Only prayers that enter or leave it change: one that had
+ * been made up before it was excused must not be taken off a later debt when the period is edited.
+ */
+function replacePeriod(id: string, replacement: readonly ExcusedPeriod[]): Rule {
   return (ledger, moment) => {
-    if (later(period.start, period.end ?? period.start) > moment.today) return "futureDate";
-    const cleared = withoutPeriod(ledger, period.id);
-    const excusedPeriods = sortedBy([...cleared.excusedPeriods, period], ({ start }) => start);
+    const old = ledger.excusedPeriods.filter((period) => period.id === id);
+    const others = ledger.excusedPeriods.filter((period) => period.id !== id);
+    const excusedPeriods = sortedBy([...others, ...replacement], ({ start }) => start);
     const problem = periodsProblem(excusedPeriods);
     if (problem) return problem;
 
-    let result: Ledger = { ...cleared, excusedPeriods };
-    for (const date of daysOf(period)) {
+    let result: Ledger = { ...ledger, excusedPeriods };
+    for (const date of old.flatMap(daysOf)) {
+      const still = excusedPrayers(replacement, date);
+      result = withoutEvents(
+        result,
+        date,
+        ({ source, prayer }) => source === "excused" && !still.includes(prayer),
+      );
+    }
+    for (const date of replacement.flatMap(daysOf)) {
       const marks = marksOn(result, date);
-      const missed = excusedPrayers([period], date).filter((prayer) => marks[prayer] === "missed");
+      const already = excusedPrayers(old, date);
+      const missed = excusedPrayers(replacement, date).filter(
+        (prayer) => marks[prayer] === "missed" && !already.includes(prayer),
+      );
       const counts = oneOfEachOwed(result, missed);
       result = withEntry(result, { kind: "correction", date, source: "excused" }, counts, moment);
     }
@@ -66,8 +70,17 @@ export function savePeriod(period: ExcusedPeriod): Rule {
   };
 }
 
+/** Adds or changes a period. Prayers logged as missed in it are corrected, down to zero at most. */
+export function savePeriod(period: ExcusedPeriod): Rule {
+  return (ledger, moment) =>
+    later(period.start, period.end ?? period.start) > moment.today
+      ? "futureDate"
+      : replacePeriod(period.id, [period])(ledger, moment);
+}
+
+/** The prayers that it excused are owed again. */
 export function deletePeriod(id: string): Rule {
-  return (ledger) => withinBounds(withoutPeriod(ledger, id));
+  return replacePeriod(id, []);
 }
 
 /** The period's days in Ramadan that have come and have no answer yet. */
@@ -76,7 +89,9 @@ export function unconfirmedFasts(ledger: Ledger, period: ExcusedPeriod, today: D
   const ramadan = latestRamadan(last, reckoningOf(ledger));
   if (!ramadan || ramadan.last < period.start) return [];
   const answers = answersFrom(ledger, ramadan.first);
-  const days = daysThrough(later(period.start, ramadan.first), earlier(last, ramadan.last));
+  // Where Maghrib was still prayed, that day's fast was complete before the period began.
+  const first = period.firstPrayer === "isha" ? addDays(period.start, 1) : period.start;
+  const days = daysThrough(later(first, ramadan.first), earlier(last, ramadan.last));
   return days.filter((day) => !answers.has(day));
 }
 
