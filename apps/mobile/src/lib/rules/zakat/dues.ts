@@ -1,4 +1,4 @@
-import { joinParts, partsOf, type DateParts, type Day } from "../calendar/days";
+import { joinParts, LAST_DAY, partsOf, type DateParts, type Day } from "../calendar/days";
 import { civilDay, dateIn, reckoningOf, type Reckoning } from "../calendar/hijri";
 import { withRecord, sortedBy } from "../lists";
 import type { CalendarName, ZakatDue } from "../records";
@@ -70,30 +70,42 @@ export type ZakatDraft = Pick<
   date: DateParts;
 };
 
+/** Stores a paid record, with next year's if it repeats. */
+function recordPaid(due: ZakatDue): Rule {
+  return (ledger, { newId }) => {
+    const reckoning = reckoningOf(ledger);
+    const successors: ZakatDue[] = [];
+    if (due.repeatYearly) {
+      const day = dueDay(due, reckoning, 1);
+      const stored = storedDate(due.calendar, intendedDate(due, 1), reckoning);
+      if (!day || !stored) return "hijriUnavailable";
+      if (day <= LAST_DAY) successors.push({ ...due, ...stored, ...UNPAID, id: newId() });
+    }
+    const paid = { ...due, successorId: successors[0]?.id ?? null };
+    return { ...ledger, zakatDues: [...withRecord(ledger.zakatDues, paid), ...successors] };
+  };
+}
+
 export function saveZakat({ date, ...fields }: ZakatDraft): Rule {
-  return (ledger) => {
+  return (ledger, moment) => {
     const stored = storedDate(fields.calendar, date, reckoningOf(ledger));
     if (!stored) return "hijriUnavailable";
     const old = ledger.zakatDues.find(({ id }) => id === fields.id);
     const due = { ...UNPAID, ...old, ...fields, ...stored };
+    // A date that is set to repeat only after it was paid still needs next year's record.
+    if (old?.status === "paid" && !old.repeatYearly && !old.successorId) {
+      return recordPaid(due)(ledger, moment);
+    }
     return { ...ledger, zakatDues: withRecord(ledger.zakatDues, due) };
   };
 }
 
 export function markZakatPaid(id: string): Rule {
-  return (ledger, { today, newId }) => {
+  return (ledger, moment) => {
     const due = ledger.zakatDues.find((other) => other.id === id);
     if (!due) return "changedSince";
     if (due.status === "paid") return ledger;
-    const successors: ZakatDue[] = [];
-    if (due.repeatYearly) {
-      const stored = storedDate(due.calendar, intendedDate(due, 1), reckoningOf(ledger));
-      if (!stored) return "hijriUnavailable";
-      successors.push({ ...due, ...stored, ...UNPAID, id: newId() });
-    }
-    const successorId = successors[0]?.id ?? null;
-    const paid: ZakatDue = { ...due, status: "paid", paidOn: today, successorId };
-    return { ...ledger, zakatDues: [...withRecord(ledger.zakatDues, paid), ...successors] };
+    return recordPaid({ ...due, status: "paid", paidOn: moment.today })(ledger, moment);
   };
 }
 
