@@ -39,11 +39,13 @@ function textOf({ type, date, day }: PlannedReminder, context: Context): Text {
           count: daysAhead,
         }),
       };
-    default:
+    case "prayerLog":
       return {
-        title: t(`reminderTypes.${type}`),
-        body: t(`notifications.${type}`, { date: fullDate(date) }),
+        title: t("reminderTypes.prayerLog"),
+        body: t("notifications.prayerLog", { date: fullDate(date) }),
       };
+    default:
+      return { title: t(`reminderTypes.${type}`), body: t(`notifications.${type}`) };
   }
 }
 

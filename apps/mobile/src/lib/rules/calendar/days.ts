@@ -12,12 +12,16 @@ export type Month = string;
 export const FIRST_DAY: Day = "1920-01-01";
 export const LAST_DAY: Day = "2149-12-31";
 
+export const DAY_MS = 86_400_000;
+
+// A bare date parses as midnight UTC, where all days are equally long. One reminder plan does
+// these sums a thousand times, so they build no dayjs object.
 export function addDays(day: Day, days: number): Day {
-  return dayjs.utc(day).add(days, "day").toISOString().slice(0, 10);
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(from: Day, to: Day): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), "day");
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** Every day from `first` to `last`, both included. */
@@ -27,7 +31,7 @@ export function daysThrough(first: Day, last: Day): Day[] {
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return dayjs.utc(day).day();
+  return new Date(day).getUTCDay();
 }
 
 export function monthOf(day: Day): Month {

@@ -1,11 +1,10 @@
 import { learnFields } from "./date-fields";
-import type { Day } from "./days";
+import { DAY_MS, type Day } from "./days";
 
 /** A wall-clock time, `HH:mm`. */
 export type Time = string;
 
 const MINUTE = 60_000;
-const DAY = 86_400_000;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
@@ -41,11 +40,20 @@ export function wallClock(instant: number, zone: string): { day: Day; time: Time
   return { day: iso.slice(0, 10), time: iso.slice(11, 16) };
 }
 
+function findInstant(wall: number, zone: string): number {
+  const before = offsetAt(wall - DAY_MS, zone);
+  if (offsetAt(wall - before, zone) === before) return wall - before;
+  const after = offsetAt(wall + DAY_MS, zone);
+  return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
+}
+
+// Each plan asks for much the same sixty times, and on Hermes `format` is a call into the system.
+const instants = new Map<string, number>();
+
 /** A repeated time gives its first occurrence. A skipped time moves forward with the clocks. */
 export function instantOf(day: Day, time: Time, zone: string): number {
-  const wall = Date.parse(`${day}T${time}:00Z`);
-  const before = offsetAt(wall - DAY, zone);
-  if (offsetAt(wall - before, zone) === before) return wall - before;
-  const after = offsetAt(wall + DAY, zone);
-  return offsetAt(wall - after, zone) === after ? wall - after : wall - before;
+  const wall = `${day}T${time}:00Z`;
+  const instant = instants.get(wall + zone) ?? findInstant(Date.parse(wall), zone);
+  instants.set(wall + zone, instant);
+  return instant;
 }

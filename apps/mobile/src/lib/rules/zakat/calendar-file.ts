@@ -1,13 +1,12 @@
 import ICAL from "ical.js";
 
-import { addDays, joinParts, type Day } from "../calendar/days";
+import { addDays, DAY_MS, joinParts, type Day } from "../calendar/days";
 import { dateIn, type Reckoning } from "../calendar/hijri";
 import type { Time } from "../calendar/zone";
 import type { ZakatDue } from "../records";
 import { comingDueDays, intendedDate } from "./dues";
 
 const YEARS_AHEAD = 10;
-const DAY_SECONDS = 86_400;
 
 type CalendarFileOptions = {
   today: Day;
@@ -45,8 +44,8 @@ export function zakatCalendarFile(
   { today, timestamp, reckoning, time, summary }: CalendarFileOptions,
 ): string {
   // Alarms count from the midnight that starts the due day, wherever the phone then is.
-  const onTheDay = Date.parse(`1970-01-01T${time}:00Z`) / 1000;
-  const alarmSeconds = [...new Set([onTheDay - due.leadDays * DAY_SECONDS, onTheDay])];
+  const onTheDay = Date.parse(`1970-01-01T${time}:00Z`);
+  const alarmDelays = [...new Set([onTheDay - due.leadDays * DAY_MS, onTheDay])];
 
   const events = comingDueDays(due, today, YEARS_AHEAD, reckoning).map((day) =>
     component(
@@ -59,11 +58,11 @@ export function zakatCalendarFile(
         summary,
         transp: "TRANSPARENT",
       },
-      alarmSeconds.map((seconds) =>
+      alarmDelays.map((delay) =>
         component("valarm", {
           action: "DISPLAY",
           description: summary,
-          trigger: ICAL.Duration.fromSeconds(seconds),
+          trigger: ICAL.Duration.fromSeconds(delay / 1000),
         }),
       ),
     ),
