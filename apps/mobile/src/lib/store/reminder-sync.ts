@@ -41,9 +41,13 @@ export type ReminderSync = {
   cancelAll(): Promise<void>;
 };
 
+/**
+ * A daily one is also compared by its next time. Android holds that as an alarm at a fixed instant,
+ * which follows neither a new zone nor a clock that is set back.
+ */
 function fingerprint({ id, fireAt, title, body, details }: ScheduledNotification): string {
   const { channel, destination, asks, dailyAt } = details;
-  return JSON.stringify([id, dailyAt ?? fireAt, title, body, channel, destination, asks]);
+  return JSON.stringify([id, fireAt, dailyAt, title, body, channel, destination, asks]);
 }
 
 /** Sends only the differences, cancellations first. Returns the ids that the system then holds. */

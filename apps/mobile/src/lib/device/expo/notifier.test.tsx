@@ -7,7 +7,7 @@ import { createExpoNotifier } from "./notifier";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: "date" },
+  SchedulableTriggerInputTypes: { DATE: "date", DAILY: "daily" },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -110,6 +110,23 @@ describe("scheduling", () => {
       android ? CHANNELS.map((id) => [id, { name: `${id} name`, importance: 6 }]) : [],
     );
   });
+
+  test.each([
+    ["06:30", 6, 30],
+    ["00:08", 0, 8],
+    ["23:00", 23, 0],
+  ])(
+    "repeats at %s from one daily trigger, and lists it as given",
+    async (dailyAt, hour, minute) => {
+      const details = { ...DETAILS, channel: "supplications", asks: false, dailyAt };
+      expect(await schedule("a", details)).toBe(true);
+      expect(await notifier.listScheduled()).toMatchObject([{ fireAt: TOMORROW, details }]);
+      // Android's alarm is set again by the first listing, and must still repeat.
+      expect(Expo.scheduleNotificationAsync.mock.calls.map(([{ trigger }]) => trigger)).toEqual(
+        Array(android ? 2 : 1).fill({ type: "daily", hour, minute, channelId: "supplications" }),
+      );
+    },
+  );
 
   test("only a question has Yes and No, and both open the app", async () => {
     await notifier.prepare(LABELS);

@@ -11,7 +11,6 @@ import { listOccasions, type Occasion } from "./occasions";
 export const BUDGET = 60;
 
 const RAMADAN_START_DAYS = 7;
-const NEAREST_CHOSEN_DATES = 20;
 const LONGEST_SILENCE_DAYS = 30;
 
 export type PlannedReminder = Occasion & {
@@ -44,9 +43,10 @@ function monthlyClaim(
     const lastWeek = addDays(deadline, -6);
     const ahead = occasions.filter(({ day }) => day > heard);
     const inTime = ahead.filter(({ day }) => day <= deadline).reverse();
+    const latest = inTime.filter(({ day }) => day >= lastWeek);
     // Types are listed by importance, so a debt is mentioned before the daily log is.
     const weightiest = REMINDER_TYPES.map((type) =>
-      inTime.find((occasion) => occasion.type === type && occasion.day >= lastWeek),
+      latest.find((occasion) => occasion.type === type),
     ).find(Boolean);
     const pick =
       inTime.find((occasion) => claimed.has(occasion)) ?? weightiest ?? inTime[0] ?? ahead[0];
@@ -84,10 +84,11 @@ export function planReminders(
     ),
   );
   claim(monthlyClaim(occasions, claimed, today));
+  // Chosen dates may be months off, so they leave half of the room to the next few days.
   claim(
     occasions
       .filter(({ type }) => isMakeUpType(type) && ledger.reminders[type].mode === "dates")
-      .slice(0, NEAREST_CHOSEN_DATES),
+      .slice(0, Math.ceil((budget - claimed.size) / 2)),
   );
   claim(occasions);
 
