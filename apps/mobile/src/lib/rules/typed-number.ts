@@ -2,7 +2,8 @@ export type NumberProblem = "empty" | "notNumber" | "notWhole" | "tooSmall" | "t
 export type NumberRange = { min: number; max: number };
 
 const DIGIT = /\p{Nd}/u;
-const GROUPED = /^-?[1-9]\d{0,2}([,.'’٬،])\d{3}(\1\d{3})*$/;
+/** In threes, or as in South Asia: 1,25,000. */
+const GROUPED = /^-?[1-9]\d{0,2}([,.'’٬،])(\d{2,3}\1)*\d{3}$/;
 
 /** Unicode lays out each script's digits in a run from zero to nine. */
 function digitValue(digit: string): string {

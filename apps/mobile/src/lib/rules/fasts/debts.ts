@@ -106,10 +106,9 @@ function changeFast(
 }
 
 export function setFastStatus(id: string, status: FastDebt["status"]): Rule {
-  return changeFast(id, (debt, today) => ({
-    status,
-    madeUpOn: status === "pending" ? null : (debt.madeUpOn ?? today),
-  }));
+  return changeFast(id, (debt, today) =>
+    debt.status === status ? {} : { status, madeUpOn: status === "pending" ? null : today },
+  );
 }
 
 export function setMadeUpDate(id: string, day: Day): Rule {
