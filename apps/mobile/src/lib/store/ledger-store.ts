@@ -6,12 +6,12 @@ import { noteChange } from "@/lib/rules/backup/freshness";
 import type { Day, Month } from "@/lib/rules/calendar/days";
 import { wallClock } from "@/lib/rules/calendar/zone";
 import { emptyLedger, type Ledger } from "@/lib/rules/ledger";
-import { loadedMonth, MonthNotLoaded } from "@/lib/rules/prayers/history";
+import { loadedMonth, MonthNotLoaded, readMonth } from "@/lib/rules/prayers/history";
 import { recentMonths } from "@/lib/rules/prayers/progress";
 import { isRefusal, type Refusal, type Rule } from "@/lib/rules/rule";
 import { firstRunLanguage } from "@/lib/rules/settings";
 
-import { NewerStore } from "./stored-format";
+import { checkStorable, NewerStore } from "./stored-format";
 import { createVault, type OnProgress } from "./vault";
 
 const SAVE_RETRY_MS = 5000;
@@ -32,7 +32,10 @@ export type LedgerStore = Pick<
 > & {
   /** Reads the stored data. After a failure, it tries again. */
   open(): Promise<void>;
-  /** Applies a rule, first loading any history that it needs. Rules apply in the order given. */
+  /**
+   * Applies a rule, first loading any history that it needs. Rules apply in the order given. One
+   * that breaks the limits of a record rejects, and changes nothing.
+   */
   act(rule: Rule): Promise<Change | Refusal>;
   /** What `act` would do, without doing it. */
   preview(rule: Rule): Promise<Change | Refusal>;
@@ -45,7 +48,7 @@ export type LedgerStore = Pick<
   readWhole(onProgress?: OnProgress): Promise<Ledger>;
   /** Replaces everything in one step, or rejects and changes nothing. */
   replace(whole: Ledger, onProgress?: OnProgress): Promise<void>;
-  /** Leaves no key in storage. */
+  /** Like `replace`, and leaves no key. Keys that will not go are retried like a failed save. */
   wipe(): Promise<void>;
 };
 
@@ -68,21 +71,26 @@ export function createLedgerStore({
 
   /** Until storage has been read or knowingly replaced, nothing may be written over it. */
   let opened = false;
-  let unsaved = false;
+  /** What is left to do before storage matches the state. */
+  let chore: (() => Promise<void>) | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
+  const saveLedger = (): Promise<void> => vault.save(getState().ledger);
+
   const save = coalesced(onDisk, async () => {
-    if (!opened || !unsaved) return;
+    const task = chore;
+    if (!opened || !task) return;
     clearTimeout(retry);
-    unsaved = false;
+    chore = null;
+    let saveFailed = false;
     try {
-      await vault.save(getState().ledger);
-      if (getState().saveFailed) setState({ saveFailed: false });
+      await task();
     } catch {
-      unsaved = true;
+      saveFailed = true;
+      chore ??= task;
       retry = setTimeout(save, SAVE_RETRY_MS);
-      setState({ saveFailed: true });
     }
+    if (saveFailed !== getState().saveFailed) setState({ saveFailed });
   });
 
   async function withMonths(
@@ -121,23 +129,17 @@ export function createLedgerStore({
       const after = rule(before, { today, timestamp, newId: system.newId });
       return isRefusal(after) ? after : { before, after };
     } catch (error) {
-      if (error instanceof MonthNotLoaded) return run(rule, [error.month]);
-      throw error;
+      if (!(error instanceof MonthNotLoaded) || loadedMonth(before, error.month)) throw error;
+      return run(rule, [error.month]);
     }
   }
 
   /** Runs on the disk's queue, so that no save of the old state can slip in behind it. */
   async function overwrite(whole: Ledger, onProgress?: OnProgress): Promise<void> {
-    try {
-      await vault.save(whole, onProgress);
-    } catch (error) {
-      // The new head may have landed all the same, so the old one is written again.
-      unsaved = true;
-      void save();
-      throw error;
-    }
+    await vault.save(whole, onProgress);
     opened = true;
-    unsaved = false;
+    chore = null;
+    clearTimeout(retry);
     const today = readToday();
     const recent = recentMonths(today);
     const history = Object.fromEntries(
@@ -147,13 +149,16 @@ export function createLedgerStore({
   }
 
   async function open(): Promise<void> {
+    // An old month that could not be read keeps its pages, and is tried again when next needed.
     if (opened) return setState({ phase: "ready" });
     try {
       const today = readToday();
-      const stored = (await onDisk(vault.open)) ?? getState().ledger;
+      const stored = await onDisk(() => vault.open(getState().ledger));
       const ledger = await withMonths(stored, recentMonths(today));
       opened = true;
       setState({ phase: "ready", ledger, today });
+      // A kill during Delete all leaves records behind, which must not wait for the next save.
+      void onDisk(vault.tidy);
     } catch (error) {
       setState({ phase: error instanceof NewerStore ? "newer" : "unreadable" });
     }
@@ -162,11 +167,40 @@ export function createLedgerStore({
   async function act(rule: Rule): Promise<Change | Refusal> {
     const result = await run(rule);
     if (!isRefusal(result) && result.after !== result.before) {
-      setState({ ledger: noteChange(result.before, result.after, getState().today) });
-      unsaved = true;
+      const ledger = noteChange(result.before, result.after, getState().today);
+      checkStorable(result.before, ledger);
+      // The save is queued first, so that a listener that throws cannot prevent it.
+      chore = saveLedger;
       void save();
+      setState({ ledger });
     }
     return result;
+  }
+
+  async function replace(whole: Ledger, onProgress?: OnProgress): Promise<void> {
+    // A month that is not loaded would be given the pages of the ledger that is being replaced.
+    for (const month of Object.keys(whole.monthlyChange)) readMonth(whole, month);
+    if (getState().phase === "opening") await open();
+    try {
+      await onDisk(() => overwrite(whole, onProgress));
+    } catch (error) {
+      // The new head may have landed all the same, so the old state is saved again.
+      chore ??= saveLedger;
+      await save();
+      throw error;
+    }
+  }
+
+  async function wipe(): Promise<void> {
+    await replace(emptyLedger(getState().ledger.settings.language));
+    chore = vault.removeKeys;
+    await save();
+  }
+
+  async function readWhole(onProgress?: OnProgress): Promise<Ledger> {
+    if (!opened) throw new Error("The stored data has not been read");
+    const { ledger } = getState();
+    return withMonths(ledger, Object.keys(ledger.monthlyChange), onProgress);
   }
 
   return {
@@ -179,18 +213,8 @@ export function createLedgerStore({
     preview: (rule) => inTurn(() => run(rule)),
     loadMonths: (months) => inTurn(async () => void (await load(months))),
     followClock: () => inTurn(async () => void (await load([]))),
-    readWhole: (onProgress) =>
-      inTurn(() => {
-        const { ledger } = getState();
-        return withMonths(ledger, Object.keys(ledger.monthlyChange), onProgress);
-      }),
-    replace: (whole, onProgress) => inTurn(() => onDisk(() => overwrite(whole, onProgress))),
-    wipe: () =>
-      inTurn(() =>
-        onDisk(async () => {
-          await overwrite(emptyLedger(getState().ledger.settings.language));
-          await vault.removeKeys();
-        }),
-      ),
+    readWhole: (onProgress) => inTurn(() => readWhole(onProgress)),
+    replace: (whole, onProgress) => inTurn(() => replace(whole, onProgress)),
+    wipe: () => inTurn(wipe),
   };
 }

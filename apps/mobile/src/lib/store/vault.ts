@@ -1,19 +1,20 @@
 import type { KeyValueStore } from "@/lib/device/key-value-store";
 import type { Month } from "@/lib/rules/calendar/days";
-import { emptyLedger, type HistoryMonth, type Ledger } from "@/lib/rules/ledger";
-import { keyed } from "@/lib/rules/lists";
+import type { HistoryMonth, Ledger } from "@/lib/rules/ledger";
 import { LIST_NAMES, LIST_SCHEMAS, type Lists } from "@/lib/rules/records";
 
-import { paginate, type Page } from "./paginate";
+import { createShelver, EMPTY_LAYOUT, pagesOnlyIn, type Layout } from "./layout";
 import {
   HEAD_KEY,
   headText,
+  keysBesideHead,
+  monthIndexSchema,
   monthRecords,
-  pageIdsIn,
+  pageIdOf,
   pageKey,
   parseHead,
   parseMonth,
-  type Shelves,
+  parsePage,
 } from "./stored-format";
 
 export type OnProgress = (share: number) => void;
@@ -23,164 +24,161 @@ export type OnProgress = (share: number) => void;
  * the head is the single step that turns the old state into the new. Make one call at a time.
  */
 export type Vault = {
-  /** Everything but the history, or null if nothing is stored. Throws if it cannot be read. */
-  open(): Promise<Ledger | null>;
+  /** Everything but the history, or `blank` if nothing is stored. Throws if it cannot be read. */
+  open(blank: Ledger): Promise<Ledger>;
   readMonth(month: Month): Promise<HistoryMonth>;
   /** Months that the ledger names but has not loaded keep the pages that they have. */
   save(ledger: Ledger, onProgress?: OnProgress): Promise<void>;
+  /** Removes the pages that the head does not name. What stays is tried again at the next save. */
+  tidy(): Promise<void>;
   /** Removes the last keys of a store that has been saved empty. */
   removeKeys(): Promise<void>;
 };
 
-export function createVault(storage: KeyValueStore): Vault {
-  /** What the last head known to be in storage names. */
-  let shelves: Shelves = {};
-  /** Pages that it does not name. They go once a head that does not name them is surely stored. */
-  let litter: number[] = [];
-  let surveyed = false;
-  let nextPageId = 1;
+type Head = { text: string; layout: Layout };
 
-  // Records are immutable, so identity tells what is already stored.
-  const pageFrom = new WeakMap<object, Required<Page>>();
-  const pagesOf = new WeakMap<object, number[] | undefined>();
+export function createVault(storage: KeyValueStore): Vault {
+  const shelver = createShelver();
+  /** The last head read or written. Without one, any page may be someone's only copy. */
+  let head: Head | null = null;
+  /**
+   * Storage may hold another head than that, or none. A write that reports failure may have landed,
+   * and reading it back proves nothing, since iOS caches the value either way.
+   */
+  let inDoubt = false;
+  /** The keys that the head does not name. Null until storage has been asked for its keys. */
+  let litter: Set<string> | null = null;
 
   async function readShelf<Contents extends object>(
-    name: string,
+    shelf: number[],
     parse: (records: unknown[]) => Contents,
     recordsOf: (contents: Contents) => readonly object[],
   ): Promise<Contents> {
-    const ids = shelves[name] ?? [];
-    const pages = await Promise.all(
-      ids.map(async (id) => {
-        const records: unknown = JSON.parse((await storage.getItem(pageKey(id))) ?? "null");
-        if (!Array.isArray(records) || records.length === 0) throw new Error(`Page ${id} is lost`);
-        return { id, records };
-      }),
+    const raw = await Promise.all(
+      shelf.map(async (id) => ({ id, records: parsePage(await storage.getItem(pageKey(id))) })),
     );
-    const contents = parse(pages.flatMap(({ records }) => records));
+    const contents = parse(raw.flatMap(({ records }) => records));
     const parsed = [...recordsOf(contents)];
-    for (const { id, records } of pages) remember(id, parsed.splice(0, records.length));
-    pagesOf.set(contents, ids);
+    const pages = raw.map(({ id, records }) => ({ id, records: parsed.splice(0, records.length) }));
+    shelver.remember(contents, shelf, pages);
     return contents;
   }
 
-  function remember(id: number, records: readonly object[]): void {
-    if (records[0]) pageFrom.set(records[0], { id, records });
+  function readList<List extends readonly object[]>(
+    shelf: number[],
+    schema: { parse(records: unknown): List },
+  ): Promise<List> {
+    return readShelf(
+      shelf,
+      (records) => schema.parse(records),
+      (list) => list,
+    );
   }
 
-  /** Done before the first write: finds a free page id, and pages that a kill left behind. */
-  async function survey(ledger: Ledger): Promise<void> {
-    const keys = await storage.getAllKeys();
-    const named = new Set(Object.values(shelves).flat());
-    litter = pageIdsIn(keys).filter((id) => !named.has(id));
-    if (litter.length === 0 && !keys.includes(HEAD_KEY)) {
-      // Pages without a head mean lost data, so a new store gets its head first.
-      const blank = headText(
-        emptyLedger(ledger.settings.language),
-        keyed(LIST_NAMES, () => []),
-      );
-      await storage.setItem(HEAD_KEY, blank);
+  async function open(blank: Ledger): Promise<Ledger> {
+    head = null;
+    litter = null;
+    const text = await storage.getItem(HEAD_KEY);
+    if (text === null) {
+      const keys = await storage.getAllKeys();
+      if (keys.includes(HEAD_KEY) || keysBesideHead(keys).length > 0) {
+        throw new Error("The head is lost");
+      }
+      head = { text: headText(blank, EMPTY_LAYOUT.shelves), layout: EMPTY_LAYOUT };
+      inDoubt = true;
+      return blank;
     }
-    for (const id of [...named, ...litter]) nextPageId = Math.max(nextPageId, id + 1);
-    surveyed = true;
+
+    const { version, shelves, ...fields } = parseHead(text);
+    // The head names the newest page. Even if that is lost, no other may be written in its place.
+    Object.values(shelves).flat().forEach(shelver.reserve);
+    const [index, ...lists] = await Promise.all([
+      readList(shelves.months, monthIndexSchema),
+      ...LIST_NAMES.map(async (name) => [
+        name,
+        await readList<object[]>(shelves[name], LIST_SCHEMAS[name]),
+      ]),
+    ]);
+    const months = new Map(index.map((entry) => [entry.month, entry]));
+    const monthlyChange = Object.fromEntries(index.map(({ month, change }) => [month, change]));
+    head = { text, layout: { shelves, months, monthlyChange } };
+    return { ...fields, ...(Object.fromEntries(lists) as Lists), monthlyChange, history: {} };
+  }
+
+  async function findLitter(): Promise<Set<string>> {
+    if (litter) return litter;
+    const keys = keysBesideHead(await storage.getAllKeys());
+    keys.map(pageIdOf).forEach(shelver.reserve);
+    const named = new Set(head ? pagesOnlyIn(head.layout, EMPTY_LAYOUT) : []);
+    return (litter = new Set(keys.filter((key) => !named.has(pageIdOf(key)))));
+  }
+
+  async function writeHead(next: Head): Promise<void> {
+    inDoubt = true;
+    await storage.setItem(HEAD_KEY, next.text);
+    inDoubt = false;
+    head = next;
+  }
+
+  async function settleDoubt(): Promise<void> {
+    if (head && inDoubt) await writeHead(head);
+  }
+
+  async function remove(keys: readonly string[]): Promise<void> {
+    await storage.multiRemove(keys);
+    for (const key of keys) litter?.delete(key);
   }
 
   async function sweep(): Promise<void> {
-    if (litter.length > 0) await storage.multiRemove(litter.map(pageKey));
-    litter = [];
+    const keys = [...(await findLitter())];
+    if (!head || keys.length === 0) return;
+    await settleDoubt();
+    await remove(keys);
   }
 
-  function layOut(ledger: Ledger, firstId: number): { next: Shelves; fresh: Required<Page>[] } {
-    const next: Shelves = {};
-    const fresh: Required<Page>[] = [];
-    function shelve(name: string, contents: object, records: () => readonly object[]): void {
-      const old = shelves[name] ?? [];
-      const storedFrom = (first: object): Page | undefined => {
-        const page = pageFrom.get(first);
-        return page && old.includes(page.id) ? page : undefined;
-      };
-      const idOf = (page: Page): number => {
-        if (page.id !== undefined) return page.id;
-        const id = firstId + fresh.length;
-        fresh.push({ ...page, id });
-        return id;
-      };
-      next[name] = pagesOf.get(contents) === old ? old : paginate(records(), storedFrom).map(idOf);
-      pagesOf.set(contents, next[name]);
+  const tidy = (): Promise<void> => sweep().catch(() => undefined);
+
+  async function save(ledger: Ledger, onProgress?: OnProgress): Promise<void> {
+    const unnamed = await findLitter();
+    // Litter may take up the very room that this save needs.
+    await tidy();
+    const old = head?.layout ?? EMPTY_LAYOUT;
+    const { layout, fresh } = shelver.layOut(ledger, old);
+    const freshKeys = fresh.map(({ id }) => pageKey(id));
+    // Pages without a head mean lost data, so a new store gets its blank head first.
+    if (fresh.length > 0) await settleDoubt();
+
+    for (const key of freshKeys) unnamed.add(key);
+    try {
+      for (const [index, { id, records }] of fresh.entries()) {
+        await storage.setItem(pageKey(id), JSON.stringify(records));
+        onProgress?.((index + 1) / fresh.length);
+      }
+    } catch (error) {
+      // No head has named these, and a full disk is the likely cause, so they go at once.
+      await remove(freshKeys).catch(() => undefined);
+      throw error;
     }
-    for (const name of LIST_NAMES) shelve(name, ledger[name], () => ledger[name]);
-    for (const month of Object.keys(ledger.monthlyChange)) {
-      const loaded = ledger.history[month];
-      if (loaded) shelve(month, loaded, () => monthRecords(loaded));
-      else next[month] = shelves[month] ?? [];
-    }
-    return { next, fresh };
+    await writeHead({ text: headText(ledger, layout.shelves), layout });
+
+    for (const key of freshKeys) unnamed.delete(key);
+    for (const id of pagesOnlyIn(old, layout)) unnamed.add(pageKey(id));
+    await tidy();
   }
 
   return {
-    async open() {
-      const text = await storage.getItem(HEAD_KEY);
-      if (text === null) {
-        const keys = await storage.getAllKeys();
-        if (keys.includes(HEAD_KEY) || pageIdsIn(keys).length > 0)
-          throw new Error("The head is lost");
-        return null;
-      }
-      const { version, shelves: named, ...head } = parseHead(text);
-      shelves = named;
-      const lists = await Promise.all(
-        LIST_NAMES.map(async (name) => [
-          name,
-          await readShelf(
-            name,
-            (records) => LIST_SCHEMAS[name].parse(records),
-            (list) => list,
-          ),
-        ]),
-      );
-      return { ...head, ...(Object.fromEntries(lists) as Lists), history: {} };
+    open,
+    save,
+    tidy,
+    async readMonth(month) {
+      const entry = head?.layout.months.get(month);
+      if (!entry) throw new Error(`The history of ${month} is not stored`);
+      return readShelf(entry.pages, parseMonth, monthRecords);
     },
-
-    readMonth: (month) => readShelf(month, parseMonth, monthRecords),
-
-    async save(ledger, onProgress) {
-      if (!surveyed) await survey(ledger);
-      const { next, fresh } = layOut(ledger, nextPageId);
-      nextPageId += fresh.length;
-      const freshIds = fresh.map(({ id }) => id);
-      try {
-        for (const [index, { id, records }] of fresh.entries()) {
-          await storage.setItem(pageKey(id), JSON.stringify(records));
-          onProgress?.((index + 1) / fresh.length);
-        }
-      } catch (error) {
-        // Gives back the room at once, since a full disk is the likely cause.
-        await storage
-          .multiRemove(freshIds.map(pageKey))
-          .catch(() => (litter = [...litter, ...freshIds]));
-        throw error;
-      }
-      try {
-        await storage.setItem(HEAD_KEY, headText(ledger, next));
-      } catch (error) {
-        // A write that reports failure may still have landed, so both sets of pages stay for now.
-        litter = [...litter, ...freshIds];
-        throw error;
-      }
-
-      for (const { id, records } of fresh) remember(id, records);
-      for (const [name, ids] of Object.entries(shelves)) {
-        if (ids !== next[name]) litter.push(...ids.filter((id) => !next[name]?.includes(id)));
-      }
-      shelves = next;
-      // The state is safe by now. Litter that stays is swept by the next save.
-      await sweep().catch(() => undefined);
-    },
-
     async removeKeys() {
       await sweep();
-      await storage.multiRemove([HEAD_KEY]);
-      surveyed = false;
+      inDoubt = true;
+      await remove([HEAD_KEY]);
     },
   };
 }
