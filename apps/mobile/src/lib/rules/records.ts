@@ -21,7 +21,7 @@ export const daySchema = z.iso
   .date("date")
   .refine((value) => value >= FIRST_DAY && value <= LAST_DAY, { error: "date" });
 const timestampSchema = z.iso.datetime("date").max(40);
-const hijriYear = z.int().min(HIJRI_YEARS.first).max(HIJRI_YEARS.last);
+const hijriYear = z.int().min(HIJRI_YEARS.first, "date").max(HIJRI_YEARS.last, "date");
 
 export const REASONS = [
   "illness",

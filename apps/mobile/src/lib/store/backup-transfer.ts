@@ -9,12 +9,20 @@ import type { Ledger } from "@/lib/rules/ledger";
 import type { LedgerStore } from "./ledger-store";
 import type { OnProgress } from "./vault";
 
+/** A pause costs a frame, so work goes on for a few frames between two of them. */
+const STRETCH_MS = 40;
+
 async function runSteps<Result>(work: Stepped<Result>, onProgress: OnProgress): Promise<Result> {
-  for (;;) {
-    const step = work.next();
-    if (step.done) return step.value;
+  let pauseAt = 0;
+  for (let step = work.next(); ; step = work.next()) {
+    if (step.done) {
+      onProgress(1);
+      return step.value;
+    }
+    if (performance.now() < pauseAt) continue;
     onProgress(step.value);
     await breathe();
+    pauseAt = performance.now() + STRETCH_MS;
   }
 }
 
@@ -24,14 +32,9 @@ export async function exportBackup(
   files: Files,
   onProgress: OnProgress,
 ): Promise<void> {
-  const third =
-    (index: number): OnProgress =>
-    (share) =>
-      onProgress((index + share) / 3);
-  const whole = await store.readWhole(third(0));
+  const whole = await store.readWhole((share) => onProgress(share / 2));
   const { today } = store.getState();
-  const text = await runSteps(writeBackup(whole, today), third(1));
-  await runSteps(readBackup(new TextEncoder().encode(text)), third(2));
+  const text = await runSteps(writeBackup(whole, today), (share) => onProgress((1 + share) / 2));
   await files.share(`wafa-backup-${today}.json`, "application/json", text);
   await store.act(noteExport(whole));
 }
@@ -42,7 +45,5 @@ export async function pickBackup(files: Files, onProgress: OnProgress): Promise<
   if (!file) return null;
   checkBackupSize(file.size);
   onProgress(0);
-  const bytes = await file.read();
-  await breathe();
-  return runSteps(readBackup(bytes), onProgress);
+  return runSteps(readBackup(await file.read()), onProgress);
 }

@@ -4,13 +4,18 @@ import { roomInYear } from "../fasts/debts";
 import { isTooFar } from "../fasts/ramadan";
 import { groupBy } from "../lists";
 import { tally } from "../prayers/history";
-import { PRAYERS, REMINDER_TYPES } from "../records";
-import { BackupFault, type Backup, type FaultCause } from "./format";
+import { PRAYERS, REMINDER_TYPES, type PrayerEvent } from "../records";
+import { BackupFault, type Backup, type FaultCause, type Stepped } from "./format";
+import { eachInSteps, spanning } from "./steps";
 
 type ListKey = { [Key in keyof Backup]: Backup[Key] extends unknown[] ? Key : never }[keyof Backup];
 
-/** Throws where records that are each valid contradict one another. */
-export function checkConsistency(backup: Backup): void {
+/** Adds the key, and tells whether it was there already. */
+function repeats<Key>(seen: Set<Key>, key: Key): boolean {
+  return seen.size === seen.add(key).size;
+}
+
+function checkLists(backup: Backup): void {
   function refuse<Key extends ListKey>(
     cause: FaultCause,
     list: Key,
@@ -28,21 +33,21 @@ export function checkConsistency(backup: Backup): void {
     const seen = new Set<string | number>();
     refuse("duplicate", list, (record) => {
       const key = keyOf(record);
-      return key !== null && seen.size === seen.add(key).size;
+      return key !== null && repeats(seen, key);
     });
     return seen;
   }
 
   for (const list of [
     "fastDebts",
-    "prayerEvents",
+    "zakatDues",
     "excusedPeriods",
     "counters",
     "reminders",
   ] as const) {
     distinct(list, ({ id }) => id);
   }
-  for (const list of ["fastDebts", "ramadanDays", "dailyLogs"] as const) {
+  for (const list of ["fastDebts", "ramadanDays"] as const) {
     distinct(list, ({ date }) => date);
   }
   distinct("ramadanSightings", ({ hijriYear }) => hijriYear);
@@ -64,33 +69,58 @@ export function checkConsistency(backup: Backup): void {
   refuse("date", "ramadanSightings", isTooFar);
   if (periodsProblem(backup.excusedPeriods)) throw new BackupFault("date", "excusedPeriods");
 
-  const zakatIds = distinct("zakatDues", ({ id }) => id);
+  // Each Zakat date lies on one chain with a start and an end, or an undo would break a link.
+  const successorOf = new Map(backup.zakatDues.map(({ id, successorId }) => [id, successorId]));
   refuse(
     "danglingLink",
     "zakatDues",
-    ({ id, successorId }) =>
-      successorId !== null && (successorId === id || !zakatIds.has(successorId)),
+    ({ successorId }) => successorId !== null && !successorOf.has(successorId),
   );
+  const successors = distinct("zakatDues", ({ successorId }) => successorId);
+  const chained = new Set([...successorOf.keys()].filter((id) => !successors.has(id)));
+  for (const id of chained) chained.add(successorOf.get(id) ?? id);
+  refuse("danglingLink", "zakatDues", ({ id }) => !chained.has(id));
+}
 
-  // A prayer marked missed has one event of its own, and at most one correction that excuses it.
-  const markedMissed = new Set(
-    backup.dailyLogs.flatMap(({ date, prayers }) =>
-      PRAYERS.filter((prayer) => prayers[prayer] === "missed").map((prayer) => date + prayer),
-    ),
-  );
-  const sourced = distinct("prayerEvents", ({ source, date, prayer }) =>
-    source ? source + date + prayer : null,
-  );
-  refuse("danglingLink", "prayerEvents", ({ source, kind, count, date, prayer }) => {
-    if (!source) return false;
-    if (count !== 1 || !markedMissed.has(date + prayer)) return true;
-    if (source === "log") return kind !== "missed";
-    return kind !== "correction" || !excusedPrayers(backup.excusedPeriods, date).includes(prayer);
+/** A prayer marked missed has one event of its own, and at most one correction that excuses it. */
+function* checkHistory({ dailyLogs, prayerEvents, excusedPeriods }: Backup): Stepped<void> {
+  const dates = new Set<string>();
+  const logOfMissed = new Map<string, number>();
+  const checkLogs = eachInSteps(dailyLogs, ({ date, prayers }, index) => {
+    if (repeats(dates, date)) throw new BackupFault("duplicate", `dailyLogs[${index}]`);
+    for (const prayer of PRAYERS) {
+      if (prayers[prayer] === "missed") logOfMissed.set(date + prayer, index);
+    }
   });
-  refuse("danglingLink", "dailyLogs", ({ date, prayers }) =>
-    PRAYERS.some((prayer) => prayers[prayer] === "missed" && !sourced.has(`log${date}${prayer}`)),
-  );
+  yield* spanning(0, 0.1, checkLogs);
 
+  function fitsItsSource({ source, kind, count, date, prayer }: PrayerEvent): boolean {
+    if (count !== 1 || !logOfMissed.has(date + prayer)) return false;
+    if (source === "log") return kind === "missed";
+    return kind === "correction" && excusedPrayers(excusedPeriods, date).includes(prayer);
+  }
+  const ids = new Set<string>();
+  const sourced = new Set<string>();
+  const checkEvents = eachInSteps(prayerEvents, (event, index) => {
+    const { id, source, date, prayer } = event;
+    if (repeats(ids, id) || (source && repeats(sourced, source + date + prayer))) {
+      throw new BackupFault("duplicate", `prayerEvents[${index}]`);
+    }
+    if (source && !fitsItsSource(event)) {
+      throw new BackupFault("danglingLink", `prayerEvents[${index}]`);
+    }
+  });
+  yield* spanning(0.1, 1, checkEvents);
+
+  for (const [missed, index] of logOfMissed) {
+    if (!sourced.has(`log${missed}`)) throw new BackupFault("danglingLink", `dailyLogs[${index}]`);
+  }
+}
+
+/** Throws where records that are each valid contradict one another. */
+export function* checkConsistency(backup: Backup): Stepped<void> {
+  checkLists(backup);
+  yield* checkHistory(backup);
   const totals = tally(backup.prayerEvents);
   for (const prayer of PRAYERS) {
     const stated = backup.prayerCounters.find((counter) => counter.prayer === prayer)?.pending ?? 0;

@@ -1,18 +1,26 @@
 import type * as z from "zod";
 
-import { BackupFault, type FaultCause } from "./format";
+import { BackupFault, type FaultCause, type Stepped } from "./format";
 
 /** A backup nests four levels deep. */
 const MAX_DEPTH = 16;
 
+const CHARACTERS_PER_STEP = 500_000;
+
 /** Why text that is not a backup is not one, as far as its brackets tell. */
-export function shapeFault(text: string): BackupFault | null {
+export function* shapeFault(text: string): Stepped<BackupFault | null> {
+  if (!/^[[{]/.test(text)) return null;
   let depth = 0;
   let inString = false;
-  for (const [token] of text.matchAll(/\\.|["[\]{}]/g)) {
-    if (token === '"') inString = !inString;
-    else if (!inString && token.length === 1) depth += "[{".includes(token) ? 1 : -1;
+  let escaped = false;
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index];
+    if (escaped || character === "\\") escaped = !escaped;
+    else if (character === '"') inString = !inString;
+    else if (!inString && (character === "[" || character === "{")) depth++;
+    else if (!inString && (character === "]" || character === "}")) depth--;
     if (depth > MAX_DEPTH) return new BackupFault("tooDeep");
+    if (index % CHARACTERS_PER_STEP === 0) yield index / text.length;
   }
   return depth > 0 ? new BackupFault("truncated") : null;
 }

@@ -16,9 +16,6 @@ export const BACKUP_APP = "wafa";
 export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
-/** Records are read and written in batches of this many, so that progress can be drawn between. */
-export const BATCH_SIZE = 4000;
-
 /** Work that pauses now and then to report the share of it that is done, from 0 to 1. */
 export type Stepped<Result> = Generator<number, Result, void>;
 

@@ -3,20 +3,20 @@ import type { Ledger } from "../ledger";
 import { keyed, sumOf } from "../lists";
 import { readMonth } from "../prayers/history";
 import { LIST_NAMES, PRAYERS } from "../records";
-import { BACKUP_APP, BACKUP_VERSION, BATCH_SIZE, type Stepped } from "./format";
+import { checkBackup } from "./check";
+import { BACKUP_APP, BACKUP_VERSION, type Backup, type Stepped } from "./format";
+import { checkBackupSize } from "./read";
+import { inBatches, spanning } from "./steps";
 
-/** The whole ledger as JSON, one record to a line. Every month of its history must be loaded. */
-export function* writeBackup(ledger: Ledger, today: Day): Stepped<string> {
+function fieldsOf(ledger: Ledger, today: Day): Record<keyof Backup, unknown> {
   const months = Object.keys(ledger.monthlyChange)
     .sort()
     .map((month) => readMonth(ledger, month));
-  const opening = {
+  return {
     app: BACKUP_APP,
     version: BACKUP_VERSION,
     exportedOn: today,
     settings: ledger.settings,
-  };
-  const lists: Record<string, readonly object[]> = {
     reminders: Object.values(ledger.reminders),
     prayerCounters: PRAYERS.map((prayer) => ({
       prayer,
@@ -27,19 +27,44 @@ export function* writeBackup(ledger: Ledger, today: Day): Stepped<string> {
     dailyLogs: months.flatMap(({ dailyLogs }) => dailyLogs),
     prayerEvents: months.flatMap(({ prayerEvents }) => prayerEvents),
   };
+}
 
-  const fields = Object.entries(opening).map(
-    ([name, value]) => `  "${name}": ${JSON.stringify(value)}`,
-  );
-  const total = sumOf(Object.values(lists), ({ length }) => length);
-  let written = 0;
-  for (const [name, records] of Object.entries(lists)) {
-    const lines: string[] = [];
-    for (const record of records) {
-      lines.push(JSON.stringify(record));
-      if (++written % BATCH_SIZE === 0) yield written / total;
-    }
-    fields.push(`  "${name}": [${lines.length > 0 ? `\n    ${lines.join(",\n    ")}\n  ` : ""}]`);
+/** JSON with one record to a line. */
+function* toText(backup: Backup): Stepped<string> {
+  const encoder = new TextEncoder();
+  const parts: string[] = [];
+  let bytes = 0;
+  function add(part: string): void {
+    checkBackupSize((bytes += encoder.encode(part).length));
+    parts.push(part);
   }
-  return `{\n${fields.join(",\n")}\n}\n`;
+  function addLines(records: unknown[], start: number): void {
+    const lines = records.map((record) => `\n    ${JSON.stringify(record)}`);
+    add((start > 0 ? "," : "") + lines.join(","));
+  }
+
+  const total = sumOf(Object.values(backup), (value) => (Array.isArray(value) ? value.length : 0));
+  let done = 0;
+  for (const [name, value] of Object.entries(backup)) {
+    add(`${parts.length > 0 ? "," : "{"}\n  "${name}": `);
+    if (Array.isArray(value) && value.length > 0) {
+      add("[");
+      yield* spanning(done / total, (done + value.length) / total, inBatches(value, addLines));
+      done += value.length;
+      add("\n  ]");
+    } else {
+      add(JSON.stringify(value));
+    }
+  }
+  add("\n}\n");
+  return parts.join("");
+}
+
+/**
+ * The whole ledger as a backup file. Every month of its history must be loaded. Throws a
+ * `BackupFault` rather than write a file that would be refused.
+ */
+export function* writeBackup(ledger: Ledger, today: Day): Stepped<string> {
+  const backup = yield* spanning(0, 0.6, checkBackup(fieldsOf(ledger, today)));
+  return yield* spanning(0.6, 1, toText(backup));
 }
