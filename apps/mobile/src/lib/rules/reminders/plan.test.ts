@@ -12,7 +12,7 @@ import { answerRamadan, setSighting } from "../fasts/ramadan";
 import { keyed } from "../lists";
 import { addMissedPrayers } from "../prayers/counts";
 import { logDay } from "../prayers/daily-log";
-import { DAILY_PRAYERS, REMINDER_TYPES } from "../records";
+import { DAILY_PRAYERS, LIST_NAMES, REMINDER_TYPES } from "../records";
 import { together } from "../rule";
 import { changeSettings } from "../settings";
 import { markZakatPaid, saveZakat } from "../zakat/dues";
@@ -178,4 +178,20 @@ test("the plan stays the same for as long as its declared inputs do", () => {
     });
   });
   fc.assert(property, { seed: 1448, numRuns: 12 });
+});
+
+test("no list changes the plan without being one of its declared inputs", () => {
+  const today = "2027-02-17";
+  const ledger = ledgerAfter(
+    today,
+    everything,
+    setSighting({ hijriYear: 1448, start: "2027-02-09", length: 30 }),
+    answerRamadan(today, "fasted"),
+    savePeriod(periodOf(today, null)),
+  );
+  for (const list of LIST_NAMES.filter(
+    (name) => !planInputs(ledger, today).includes(ledger[name]),
+  )) {
+    expect(atNoon({ ...ledger, [list]: [] }, today)).toEqual(atNoon(ledger, today));
+  }
 });
