@@ -29,12 +29,16 @@ export type Wording = {
   /** Only changes the digits, as for a year. */
   digits(text: string | number): string;
   list(items: readonly string[]): string;
-  weekday(index: number, length?: "long" | "short" | "narrow"): string;
+  weekday(index: number, length?: "long" | "short"): string;
+  /** In the order in which this language's calendars set them out. 0 is Sunday. */
+  weekdays: readonly number[];
   month(calendar: CalendarName, month: Omit<DateParts, "day">): string;
   date(day: Day): string;
   /** The date with its weekday. */
   fullDate(day: Day): string;
   hijriDate(day: Day): string;
+  /** The day in both calendars, on two lines. */
+  bothDates(day: Day): string;
   /** "Today" or "Tomorrow" where it can, and no year where it is this year. */
   nearDate(day: Day, today: Day): string;
   time(time: Time): string;
@@ -86,6 +90,11 @@ export function createWording(
     `${dayAndMonth(calendar, parts)} ${digits(parts.year)}`;
   const list: Wording["list"] = (items) => items.join(t("common.comma"));
   const date: Wording["date"] = (day) => written("gregorian", partsOf(day));
+  const fullDate: Wording["fullDate"] = (day) => list([weekday(weekdayOf(day)), date(day)]);
+  const hijriDate: Wording["hijriDate"] = (day) => {
+    const hijri = toHijri(day, reckoning);
+    return hijri ? written("hijri", hijri) : t("dates.hijriUnavailable");
+  };
 
   return {
     language,
@@ -96,14 +105,13 @@ export function createWording(
     digits,
     list,
     weekday,
+    weekdays: language === "ar" ? [6, 0, 1, 2, 3, 4, 5] : [1, 2, 3, 4, 5, 6, 0],
     date,
     month: (calendar, { year, month }) =>
       `${nameIn(`dates.months.${calendar}`, month - 1)} ${digits(year)}`,
-    fullDate: (day) => list([weekday(weekdayOf(day)), date(day)]),
-    hijriDate(day) {
-      const hijri = toHijri(day, reckoning);
-      return hijri ? written("hijri", hijri) : t("dates.hijriUnavailable");
-    },
+    fullDate,
+    hijriDate,
+    bothDates: (day) => `${fullDate(day)}\n${hijriDate(day)}`,
     nearDate(day, today) {
       const name = (["dates.yesterday", "dates.today", "dates.tomorrow"] as const)[
         daysBetween(today, day) + 1

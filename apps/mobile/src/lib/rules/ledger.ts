@@ -38,6 +38,22 @@ export type Ledger = Lists & {
   history: Record<Month, HistoryMonth>;
 };
 
+export type FastingRecords = Pick<
+  Ledger,
+  "settings" | "fastDebts" | "ramadanDays" | "ramadanSightings" | "excusedPeriods"
+>;
+
+/** The part that questions about fasts read. Counting a prayer or a supplication leaves it alone. */
+export function fastingRecords({
+  settings,
+  fastDebts,
+  ramadanDays,
+  ramadanSightings,
+  excusedPeriods,
+}: Ledger): FastingRecords {
+  return { settings, fastDebts, ramadanDays, ramadanSightings, excusedPeriods };
+}
+
 const REMINDER_DEFAULTS: Record<ReminderType, Partial<Reminder> & Pick<Reminder, "time">> = {
   fastMakeup: { time: "09:00", mode: "off", weekdays: [1, 4] },
   prayerMakeup: { time: "20:30", mode: "off", weekdays: [0, 1, 2, 3, 4, 5, 6] },

@@ -26,16 +26,20 @@ export function useToday(): Day {
   return useLedgerState(({ today }) => today);
 }
 
+export function useLoadMonth(month: Month | undefined): void {
+  const { store } = useRuntime();
+  const missing = useLedger((ledger) => (month && !loadedMonth(ledger, month) ? month : null));
+  useEffect(() => {
+    if (missing) void store.loadMonths([missing]);
+  }, [store, missing]);
+}
+
 /** Like `useLedger`, for what needs a month of history. Undefined until that month has loaded. */
 export function useLedgerMonth<Value>(
   month: Month,
   select: (ledger: Ledger) => Value,
 ): Value | undefined {
-  const { store } = useRuntime();
-  const loaded = useLedger((ledger) => loadedMonth(ledger, month) !== undefined);
-  useEffect(() => {
-    if (!loaded) void store.loadMonths([month]);
-  }, [store, month, loaded]);
+  useLoadMonth(month);
   return useLedger((ledger) => (loadedMonth(ledger, month) ? select(ledger) : undefined));
 }
 

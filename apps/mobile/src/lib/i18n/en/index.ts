@@ -1,3 +1,23 @@
+import { backup } from "./backup";
 import { basics } from "./basics";
+import { excused } from "./excused";
+import { fasts } from "./fasts";
+import { home } from "./home";
+import { prayers } from "./prayers";
+import { ramadan } from "./ramadan";
+import { reminders } from "./reminders";
+import { settings } from "./settings";
+import { zakat } from "./zakat";
 
-export const en = { ...basics };
+export const en = {
+  ...backup,
+  ...basics,
+  ...excused,
+  ...fasts,
+  ...home,
+  ...prayers,
+  ...ramadan,
+  ...reminders,
+  ...settings,
+  ...zakat,
+};

@@ -2,7 +2,7 @@ import { addDays, daysBetween, daysThrough, earlier, later, type Day } from "../
 import { reckoningOf } from "../calendar/hijri";
 import { latestRamadan } from "../calendar/seasons";
 import { answerRamadan, answersFrom } from "../fasts/ramadan";
-import type { Ledger } from "../ledger";
+import type { FastingRecords, Ledger } from "../ledger";
 import { sortedBy } from "../lists";
 import { oneOfEachOwed } from "../prayers/counts";
 import { marksOn, withEntry, withinBounds, withoutEvents } from "../prayers/history";
@@ -84,7 +84,7 @@ export function deletePeriod(id: string): Rule {
 }
 
 /** The period's days in Ramadan that have come and have no answer yet. */
-export function unconfirmedFasts(ledger: Ledger, period: ExcusedPeriod, today: Day): Day[] {
+export function unconfirmedFasts(ledger: FastingRecords, period: ExcusedPeriod, today: Day): Day[] {
   const last = earlier(lastDayOf(period), today);
   const ramadan = latestRamadan(last, reckoningOf(ledger));
   if (!ramadan || ramadan.last < period.start) return [];
@@ -96,7 +96,7 @@ export function unconfirmedFasts(ledger: Ledger, period: ExcusedPeriod, today: D
 }
 
 /** A period that touches the latest Ramadan and has fasts waiting to be confirmed. */
-export function periodToConfirm(ledger: Ledger, today: Day): ExcusedPeriod | undefined {
+export function periodToConfirm(ledger: FastingRecords, today: Day): ExcusedPeriod | undefined {
   const first = latestRamadan(today, reckoningOf(ledger))?.first ?? today;
   return ledger.excusedPeriods.find(
     (period) => lastDayOf(period) >= first && unconfirmedFasts(ledger, period, today).length > 0,

@@ -1,4 +1,4 @@
-import { chosenDays, isOn } from "./choices";
+import { chosenDays, isOn, type MakeUpType } from "./choices";
 import { addDays, daysThrough, type Day } from "../calendar/days";
 import { reckoningOf } from "../calendar/hijri";
 import { closedDays } from "../calendar/seasons";
@@ -27,6 +27,13 @@ export type Occasion = {
   time: Time;
 };
 
+/** A make-up reminder is silent while there is nothing to make up. */
+export function isOwed(ledger: Ledger, type: MakeUpType): boolean {
+  return (
+    (type === "fastMakeup" ? pendingFasts(ledger.fastDebts) : trackedTotal(ledger, "pending")) > 0
+  );
+}
+
 type Dates = Pick<Occasion, "date" | "day">;
 
 function sameDay(date: Day): Dates {
@@ -52,10 +59,9 @@ export function listOccasions(ledger: Ledger, today: Day): Occasion[] {
   const datesOf: Record<ReminderType, (reminder: Reminder) => Dates[]> = {
     fastMakeup: (reminder) => {
       const open = days.filter((day) => !closed.has(day));
-      return pendingFasts(ledger.fastDebts) > 0 ? makeUps(reminder, open) : [];
+      return isOwed(ledger, "fastMakeup") ? makeUps(reminder, open) : [];
     },
-    prayerMakeup: (reminder) =>
-      trackedTotal(ledger, "pending") > 0 ? makeUps(reminder, days) : [],
+    prayerMakeup: (reminder) => (isOwed(ledger, "prayerMakeup") ? makeUps(reminder, days) : []),
     prayerLog: () =>
       days
         .filter((day) =>

@@ -1,0 +1,127 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useWording } from "@/lib/i18n/useWording";
+import { MAX_CONTENT_WIDTH, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/useTheme";
+
+import { IconButton } from "./Button";
+import { Rise } from "./Rise";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+
+type ScreenProps = {
+  title: string;
+  subtitle?: string;
+  /** A screen pushed over the tabs. It has a back button, and reaches the bottom edge. */
+  pushed?: boolean;
+  actions?: ReactNode;
+  children?: ReactNode;
+};
+
+/** A deep link can open a screen with nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+function Frame({ pushed, actions, children }: Omit<ScreenProps, "title">): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        role="main"
+        style={[styles.column, { marginTop: top, marginBottom: pushed ? bottom : 0 }]}
+      >
+        {pushed && (
+          <Row justify="space-between" style={styles.bar}>
+            <IconButton icon="arrow-back" color="ink" label={t("common.back")} onPress={goBack} />
+            <Row>{actions}</Row>
+          </Row>
+        )}
+        <Rise style={styles.column}>{children}</Rise>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Head({ title, subtitle, pushed, actions, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap="md" style={!pushed && styles.top}>
+      <Column style={styles.titles}>
+        <Row wrap justify="space-between">
+          <Text role="heading" aria-level={1} variant="title">
+            {title}
+          </Text>
+          {!pushed && <Row>{actions}</Row>}
+        </Row>
+        {subtitle ? (
+          <Text variant="note" color="inkSoft">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+export function Screen(props: ScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame pushed={props.pushed} actions={props.actions}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Head {...props} />
+      </ScrollView>
+    </Frame>
+  );
+}
+
+type ListScreenProps<Item> = ScreenProps & {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  render(item: Item): ReactElement;
+  list?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
+};
+
+/** A screen that ends in a list of any length. Only the rows in view are mounted. */
+export function ListScreen<Item>({
+  items,
+  keyOf,
+  render,
+  list,
+  ...head
+}: ListScreenProps<Item>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame pushed={head.pushed} actions={head.actions}>
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={styles.item}>{render(item)}</View>}
+        ListHeaderComponent={<Head {...head} />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { backgroundColor: colors.canvas, flex: 1 },
+  column: { alignSelf: "center", flex: 1, maxWidth: MAX_CONTENT_WIDTH, width: "100%" },
+  bar: { paddingEnd: space.lg, paddingStart: space.sm, paddingVertical: space.xs },
+  top: { paddingTop: space.lg },
+  titles: { paddingBottom: space.xs, paddingHorizontal: space.xs },
+  // The last row can be scrolled clear of a message.
+  content: { paddingBottom: 88, paddingHorizontal: space.lg },
+  item: { paddingTop: space.sm },
+}));

@@ -1,0 +1,105 @@
+import { useEffect, type ReactElement } from "react";
+import { Platform, Text as NativeText, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { IconButton } from "@/components/kit/Button";
+import { Rise } from "@/components/kit/Rise";
+import { Column, Row } from "@/components/kit/Stack";
+import { Text } from "@/components/kit/Text";
+import { Touch } from "@/components/kit/Touch";
+import { useWording } from "@/lib/i18n/useWording";
+import { corner, MAX_CONTENT_WIDTH, shadow, space } from "@/theme/scales";
+import { themedStyles, useTheme } from "@/theme/useTheme";
+
+import { useOverlays } from "./overlay-store";
+
+const SHORT_MS = 4000;
+const LONG_MS = 10_000;
+
+/** The latest message, with its Undo. */
+export function MessageBar({ atTop }: { atTop: boolean }): ReactElement {
+  const styles = useStyles();
+  const { cramped } = useTheme();
+  const { t } = useWording();
+  const insets = useSafeAreaInsets();
+  const { state, say } = useOverlays();
+  const { message, announcement, bottomBars } = useStore(state);
+
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(
+      () => say(null),
+      message.undo || message.problem || message.detail ? LONG_MS : SHORT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [message, say]);
+
+  function undo(): void {
+    say(null);
+    message?.undo?.();
+  }
+
+  return (
+    <View
+      role="status"
+      style={[styles.place, atTop ? { top: insets.top } : { bottom: bottomBars || insets.bottom }]}
+    >
+      {message && (
+        <Rise style={[styles.bar, message.problem && styles.problem, cramped && styles.stacked]}>
+          <Column fill={!cramped} justify="center" style={styles.text}>
+            <Text variant="action" color="canvas">
+              {message.text}
+            </Text>
+            {message.detail ? (
+              <Text variant="note" color="canvas">
+                {message.detail}
+              </Text>
+            ) : null}
+          </Column>
+          <Row gap="none" justify="flex-end">
+            {message.undo && (
+              <Touch onPress={undo} style={styles.undo}>
+                <Text variant="heading" color="canvas">
+                  {t("common.undo")}
+                </Text>
+              </Touch>
+            )}
+            <IconButton
+              icon="close"
+              color="canvas"
+              label={t("common.dismiss")}
+              onPress={() => say(null)}
+            />
+          </Row>
+        </Rise>
+      )}
+      {/* A browser has no call for announcing, and reads what appears in a status region. */}
+      {Platform.OS === "web" && <NativeText style={styles.unseen}>{announcement}</NativeText>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: {
+    alignItems: "center",
+    end: 0,
+    padding: space.sm,
+    pointerEvents: "box-none",
+    position: "absolute",
+    start: 0,
+  },
+  bar: {
+    backgroundColor: colors.ink,
+    borderRadius: corner.group,
+    boxShadow: shadow.raised,
+    flexDirection: "row",
+    maxWidth: MAX_CONTENT_WIDTH,
+    width: "100%",
+  },
+  problem: { backgroundColor: colors.alert },
+  stacked: { flexDirection: "column" },
+  text: { paddingEnd: space.xs, paddingStart: space.lg, paddingVertical: space.sm },
+  undo: { paddingHorizontal: space.sm },
+  unseen: { height: 1, opacity: 0, overflow: "hidden", position: "absolute", width: 1 },
+}));

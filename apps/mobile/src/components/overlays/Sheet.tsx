@@ -1,0 +1,112 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { View, type ViewProps } from "react-native";
+import { Easing } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/kit/Button";
+import { Column, Row } from "@/components/kit/Stack";
+import { Text } from "@/components/kit/Text";
+import { useWording } from "@/lib/i18n/useWording";
+import { ENTER_MS, SETTLE_CURVE } from "@/theme/motion";
+import { corner, MAX_CONTENT_WIDTH, space } from "@/theme/scales";
+import { themedStyles } from "@/theme/useTheme";
+
+import { Backdrop } from "./Backdrop";
+import { useClose } from "./overlay-store";
+import { useDiscardQuestion } from "./useDiscardQuestion";
+
+const SLIDE = { duration: ENTER_MS, easing: Easing.bezier(...SETTLE_CURVE) };
+
+type SheetProps = {
+  title: string;
+  subtitle?: string;
+  /** It holds something unsaved, so closing asks first. */
+  dirty?: boolean;
+  children: ReactNode;
+};
+
+// The library's own handle and background announce themselves as sliders.
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+function Background({ style }: Pick<ViewProps, "style">): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+export function Sheet({ title, subtitle, dirty, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  const close = useClose();
+  const mayDiscard = useDiscardQuestion();
+
+  async function dismiss(): Promise<void> {
+    if (!dirty || (await mayDiscard())) close();
+  }
+
+  return (
+    <Backdrop label={title} onDismiss={dismiss}>
+      <BottomSheet
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        animationConfigs={SLIDE}
+        backgroundComponent={Background}
+        enablePanDownToClose={!dirty}
+        handleComponent={Handle}
+        onClose={close}
+        topInset={top + space.lg}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column gap="lg" style={[styles.content, { paddingBottom: bottom + space.lg }]}>
+            <Row>
+              <Column fill>
+                <Text role="heading" aria-level={2} variant="headline">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="note" color="inkSoft">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              <IconButton
+                icon="close"
+                color="inkSoft"
+                label={t("common.close")}
+                onPress={dismiss}
+              />
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Backdrop>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  handle: {
+    alignSelf: "center",
+    backgroundColor: colors.rule,
+    borderRadius: corner.pill,
+    height: 5,
+    marginVertical: space.sm,
+    width: 40,
+  },
+  background: {
+    backgroundColor: colors.paper,
+    borderTopEndRadius: corner.sheet,
+    borderTopStartRadius: corner.sheet,
+  },
+  content: {
+    alignSelf: "center",
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: space.lg,
+    width: "100%",
+  },
+}));

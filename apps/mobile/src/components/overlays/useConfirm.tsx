@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { Button } from "@/components/kit/Button";
+import { Row } from "@/components/kit/Stack";
+import { useWording } from "@/lib/i18n/useWording";
+
+import { Dialog } from "./Dialog";
+import { useClose, useOverlays } from "./overlay-store";
+
+type Question = {
+  title: string;
+  text?: string;
+  yes: string;
+  no?: string;
+  danger?: boolean;
+  details?: ReactNode;
+};
+
+export function ConfirmDialog({
+  yes,
+  no,
+  danger,
+  details,
+  onYes,
+  ...heading
+}: Question & { onYes(): void }): ReactElement {
+  const { t } = useWording();
+  const close = useClose();
+  function agree(): void {
+    onYes();
+    close();
+  }
+  return (
+    <Dialog {...heading}>
+      {details}
+      <Row wrap>
+        <Button grow look="outline" label={no ?? t("common.cancel")} onPress={close} />
+        <Button grow look={danger ? "danger" : "solid"} label={yes} onPress={agree} />
+      </Row>
+    </Dialog>
+  );
+}
+
+/** Asks a question. Backing out in any way answers no. */
+export function useConfirm(): (question: Question) => Promise<boolean> {
+  const { open } = useOverlays();
+  return (question) =>
+    new Promise((answer) => {
+      open(<ConfirmDialog {...question} onYes={() => answer(true)} />, () => answer(false));
+    });
+}

@@ -1,0 +1,40 @@
+import type { InArabic } from "../catalogue";
+import type { excused as english } from "../en/excused";
+
+export const excused: InArabic<typeof english> = {
+  excused: {
+    title: "أيام العذر",
+    subtitle: "الحيض والنفاس",
+    emptyTitle: "لا أيام عذر مسجّلة",
+    emptyText:
+      "لا تُقضى صلوات هذه الأيام وتتوقف فيها التذكيرات، وما وافق منها رمضان يُضاف إلى قضاء الصيام بعد تأكيدك.",
+    add: "إضافة أيام عذر",
+    article: "ما يُقضى وما لا يُقضى",
+    kind: "النوع",
+    firstPrayer: "أول صلاة يشملها العذر في ذلك اليوم",
+    lastPrayer: "آخر صلاة يشملها العذر في ذلك اليوم",
+    ended: "انتهى العذر",
+    since: "البداية: {{date}}",
+    ongoing: "لم تُحدَّد النهاية",
+    end: "تحديد آخر يوم",
+    openTitle: "أيام عذر منذ {{date}}",
+    openText: "تذكيرات الصلاة والقضاء متوقفة مؤقتًا.",
+    lapsedTitle: "هل انتهت أيام العذر التي بدأت في {{date}}؟",
+    lapsedText: "لم تُحدَّد نهايتها، فعادت التذكيرات.",
+    preview: "ما الذي سيتغيّر",
+    notOwed: "لا تدخل صلوات هذه الأيام في القضاء.",
+    corrected: "سيتم إسقاط {{count, ofPrayers}} مما سُجِّل فائتًا.",
+    owedAgain: "ستتم إعادة {{count, ofPrayers}} إلى القضاء.",
+    inRamadan: "في رمضان منها: {{count, days}}، والإضافة إلى القضاء بعد تأكيدك.",
+    saved: "تم حفظ أيام العذر",
+    deleted: "تم حذف أيام العذر",
+    confirmTitle: "أيام العذر في رمضان",
+    confirmText: "اليوم الذي اكتمل صيامه تُزال علامته.",
+    confirm: "إضافة {{count, ofDays}} إلى القضاء",
+    review: "مراجعة وتأكيد",
+    fastsTooTitle: "حذف أيام قضائها أيضًا؟",
+    fastsTooText: "سبقت إضافة {{count, ofDays}} إلى قضاء الصيام بسبب هذا العذر.",
+    deleteFasts: "حذف أيام القضاء",
+    keepFasts: "إبقاء أيام القضاء",
+  },
+};

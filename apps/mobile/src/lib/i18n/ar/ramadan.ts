@@ -1,0 +1,51 @@
+import type { InArabic } from "../catalogue";
+import type { ramadan as english } from "../en/ramadan";
+
+export const ramadan: InArabic<typeof english> = {
+  ramadan: {
+    title: "رمضان",
+    didYouFast: "هل صمت هذا اليوم؟",
+    answers: {
+      fasted: "صيام",
+      missed: "فطر",
+      unanswered: "بلا إجابة",
+    },
+    outcome: {
+      fasted: "تم تسجيل صيام اليوم، تقبّل الله.",
+      missed: "أُضيف اليوم إلى أيام القضاء.",
+    },
+    recorded: {
+      fasted: "تم تسجيل صيام {{date}}",
+      missed: "أُضيف {{date}} إلى القضاء",
+      unanswered: "مُسحت إجابة {{date}}",
+    },
+    clearAnswer: "مسح الإجابة",
+    settledTitle: "هذا اليوم قد قُضي أو أُخرجت فديته",
+    settledText: "تغيير الإجابة يحذف معه سجل قضائه أو فديته.",
+    changeAnswer: "تغيير الإجابة",
+    previous: "رمضان السابق",
+    next: "رمضان التالي",
+    fastedTheRest: "صمت الأيام التي بلا إجابة ({{count, number}})",
+    restRecorded: "تم تسجيل صيام {{count, ofDays}}",
+    sighting: "الرؤية المحلية للهلال",
+    sightingText: "إن اختلف رمضان في بلدك فيمكن ضبطه هنا، وتتبعه التذكيرات وأرقام الأيام والعيد.",
+    firstDay: "أول أيام رمضان",
+    length: "عدد أيام الشهر",
+    eveTitle: "يُتوقَّع أن يبدأ رمضان غدًا",
+    eveText: "سيسألك وفاء عن صيامك كل يوم.",
+    startedToday: "بدأ اليوم عندنا",
+    notStarted: "لم يبدأ رمضان عندنا بعد",
+    eidToday: "اليوم عيد عندنا",
+    eidTitle: "عيد مبارك",
+    eidText: "تقبّل الله منا ومنكم.",
+    stillRamadan: "اليوم هو الثلاثون من رمضان عندنا",
+    reviewTitle: "مراجعة أيام رمضان",
+    reviewText: "نظرة على أيام الشهر قبل أن تُنسى.",
+    review: "مراجعة",
+    strayTitle: "إجابة صارت خارج رمضان",
+    strayText: "لم يعد من رمضان: {{dates}}. يمكن حذف الإجابة وما ترتّب عليها من قضاء.",
+    strayRemove: "حذف الإجابة",
+    strayKeep: "إبقاؤها",
+    strayRemoved: "تم حذف الإجابة",
+  },
+};

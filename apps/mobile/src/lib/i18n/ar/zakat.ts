@@ -1,0 +1,45 @@
+import type { InArabic } from "../catalogue";
+import type { zakat as english } from "../en/zakat";
+
+export const zakat: InArabic<typeof english> = {
+  zakat: {
+    title: "الزكاة",
+    subtitle: "مواعيد الزكاة وما دُفع منها",
+    emptyTitle: "لا موعد للزكاة بعد",
+    emptyText: "عند إضافة يوم حولان الحول يذكّرك وفاء به كل عام.",
+    add: "إضافة موعد",
+    edit: "تعديل الموعد",
+    dueDate: "موعد الزكاة",
+    repeat: "تكرار كل سنة",
+    dayAfter: "اعتماد اليوم {{day, number}} في السنوات التي يوجد فيها",
+    leadDays: "أيام التنبيه المسبق",
+    leadHint: "يصل تذكير قبل الموعد بهذا العدد من الأيام، وآخر في يومه.",
+    note: "ملاحظة (اختياري)",
+    noteHint: "لا تظهر في الإشعارات ولا في التقويم.",
+    yearly: "كل سنة",
+    once: "مرة واحدة",
+    lead: "تذكير مسبق: {{count, days}}",
+    noLead: "تذكير في يوم الموعد",
+    sections: {
+      overdue: "متأخرة",
+      upcoming: "القادمة",
+      paid: "السابقة",
+    },
+    status: {
+      overdue: "حلّت قبل {{count, ofDays}}",
+      today: "موعدها اليوم",
+      upcoming: "بعد {{count, ofDays}}",
+      paid: "دُفعت في {{date}}",
+    },
+    markPaid: "تم الدفع",
+    undoPaid: "إلغاء تسجيل الدفع",
+    paid: "تم تسجيل دفع الزكاة",
+    nextAdded: "أُضيف موعد السنة التالية.",
+    unpaid: "أُلغي تسجيل الدفع",
+    saved: "تم حفظ الموعد",
+    deleted: "تم حذف الموعد",
+    addToCalendar: "إضافة إلى تقويمي",
+    event: "موعد الزكاة",
+    shareFailed: "تعذّرت مشاركة ملف التقويم.",
+  },
+};
