@@ -1,0 +1,1 @@
+export { ExcusedScreen as default } from "@/screens/excused/ExcusedScreen";
