@@ -19,5 +19,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     screenshot: "only-on-failure",
   },
+  // The phone's language decides the app's, so every test runs in both.
+  projects: ["ar", "en"].map((locale) => ({ name: locale, use: { locale } })),
   webServer: { command: `npm run serve -- --port ${port}`, port },
 });

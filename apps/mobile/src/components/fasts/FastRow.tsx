@@ -33,13 +33,13 @@ export function FastRow({ debt, title, onStatus, onDelete, onOpen }: FastRowProp
     run: () => onDelete(debt),
   };
 
+  const day = debt.madeUpOn ?? debt.date;
+  const standing = day
+    ? t(`fasts.standing.${debt.status}`, { date: date(day) })
+    : t("fasts.statuses.pending");
   const captions: { icon: IconName; text: string }[] = [
-    {
-      icon: pending ? "hourglass-outline" : "checkmark-circle-outline",
-      text: t(`fasts.standing.${debt.status}`, { date: debt.madeUpOn ? date(debt.madeUpOn) : "" }),
-    },
+    { icon: pending ? "hourglass-outline" : "checkmark-circle-outline", text: standing },
   ];
-  if (debt.date) captions.push({ icon: "calendar-outline", text: date(debt.date) });
   if (debt.reason)
     captions.push({ icon: "pricetag-outline", text: t(`fasts.reasons.${debt.reason}`) });
 

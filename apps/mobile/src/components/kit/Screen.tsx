@@ -19,16 +19,18 @@ type ScreenProps = {
   /** A screen pushed over the tabs. It has a back button, and reaches the bottom edge. */
   pushed?: boolean;
   actions?: ReactNode;
+  /** Stays in view under the part that scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 };
 
 /** A deep link can open a screen with nothing behind it. */
-export function goBack(): void {
+function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }
 
-function Frame({ pushed, actions, children }: Omit<ScreenProps, "title">): ReactElement {
+function Frame({ pushed, actions, footer, children }: Omit<ScreenProps, "title">): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -45,6 +47,7 @@ function Frame({ pushed, actions, children }: Omit<ScreenProps, "title">): React
           </Row>
         )}
         <Rise style={styles.column}>{children}</Rise>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -75,7 +78,7 @@ function Head({ title, subtitle, pushed, actions, children }: ScreenProps): Reac
 export function Screen(props: ScreenProps): ReactElement {
   const styles = useStyles();
   return (
-    <Frame pushed={props.pushed} actions={props.actions}>
+    <Frame {...props}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <Head {...props} />
       </ScrollView>
@@ -87,7 +90,8 @@ type ListScreenProps<Item> = ScreenProps & {
   items: readonly Item[];
   keyOf(item: Item): string;
   render(item: Item): ReactElement;
-  list?: Partial<FlashListProps<Item>> & { ref?: Ref<FlashListRef<Item>> };
+  list?: Partial<FlashListProps<Item>>;
+  listRef?: Ref<FlashListRef<Item>>;
 };
 
 /** A screen that ends in a list of any length. Only the rows in view are mounted. */
@@ -96,12 +100,14 @@ export function ListScreen<Item>({
   keyOf,
   render,
   list,
+  listRef,
   ...head
 }: ListScreenProps<Item>): ReactElement {
   const styles = useStyles();
   return (
-    <Frame pushed={head.pushed} actions={head.actions}>
+    <Frame {...head}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.item}>{render(item)}</View>}
@@ -123,5 +129,13 @@ const useStyles = themedStyles((colors) => ({
   titles: { paddingBottom: space.xs, paddingHorizontal: space.xs },
   // The last row can be scrolled clear of a message.
   content: { paddingBottom: 88, paddingHorizontal: space.lg },
+  footer: {
+    backgroundColor: colors.tray,
+    borderColor: colors.rule,
+    borderTopWidth: 1,
+    paddingBottom: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+  },
   item: { paddingTop: space.sm },
 }));

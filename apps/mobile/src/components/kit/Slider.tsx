@@ -4,24 +4,30 @@ import NativeSlider, {
 import type { ReactElement } from "react";
 import { I18nManager, StyleSheet } from "react-native";
 
-import { useWording } from "@/lib/i18n/useWording";
 import { TOUCH_TARGET } from "@/theme/scales";
 import { useTheme } from "@/theme/useTheme";
 
 import { Directed } from "./Stack";
 
-type SliderProps = Pick<NativeSliderProps, "step" | "onValueChange" | "onSlidingComplete"> & {
+type SliderProps = Pick<NativeSliderProps, "step" | "onSlidingStart" | "onSlidingComplete"> & {
   label: string;
   value: number;
   /** The value as it is read out. */
   valueText: string;
   min: number;
   max: number;
+  rightToLeft: boolean;
 };
 
-export function Slider({ label, valueText, min, max, ...rest }: SliderProps): ReactElement {
+export function Slider({
+  label,
+  valueText,
+  min,
+  max,
+  rightToLeft,
+  ...rest
+}: SliderProps): ReactElement {
   const { colors } = useTheme();
-  const { rightToLeft } = useWording();
   // The library follows I18nManager, which lags behind a live change of language.
   const { isRTL } = I18nManager.getConstants();
   return (

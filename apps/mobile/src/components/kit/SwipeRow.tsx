@@ -71,6 +71,7 @@ const useStyles = themedStyles((colors) => ({
   panel: {
     backgroundColor: colors.brand,
     borderRadius: corner.row,
+    margin: 1,
     padding: space.xs,
     width: PANEL_WIDTH,
   },

@@ -48,6 +48,6 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactEl
 }
 
 const useStyles = themedStyles((colors) => ({
-  scrim: { backgroundColor: colors.scrim, flex: 1, outlineWidth: 0 },
+  scrim: { backgroundColor: colors.scrim, flex: 1, outlineStyle: "solid", outlineWidth: 0 },
   front: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
 }));

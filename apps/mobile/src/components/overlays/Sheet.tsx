@@ -23,6 +23,8 @@ type SheetProps = {
   subtitle?: string;
   /** It holds something unsaved, so closing asks first. */
   dirty?: boolean;
+  /** The sheet is then dragged only by its handle, or it would take the slider's gesture. */
+  hasSlider?: boolean;
   children: ReactNode;
 };
 
@@ -37,7 +39,7 @@ function Background({ style }: Pick<ViewProps, "style">): ReactElement {
   return <View style={[style, styles.background]} />;
 }
 
-export function Sheet({ title, subtitle, dirty, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
@@ -56,6 +58,7 @@ export function Sheet({ title, subtitle, dirty, children }: SheetProps): ReactEl
         accessibilityRole={null}
         animationConfigs={SLIDE}
         backgroundComponent={Background}
+        enableContentPanningGesture={!hasSlider}
         enablePanDownToClose={!dirty}
         handleComponent={Handle}
         onClose={close}

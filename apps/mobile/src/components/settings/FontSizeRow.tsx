@@ -13,7 +13,7 @@ export function FontSizeRow({
   scale: number;
   onChange(scale: number): void;
 }): ReactElement {
-  const { t } = useWording();
+  const { t, rightToLeft } = useWording();
   const { min, max, step } = FONT_SCALE;
   const label = t("settings.fontSize");
   const percent = t("settings.percent", { percent: Math.round(scale * 100) });
@@ -31,6 +31,7 @@ export function FontSizeRow({
         {/* Applied on release, or the row would move away under the finger. */}
         <Slider
           {...FONT_SCALE}
+          rightToLeft={rightToLeft}
           label={label}
           value={scale}
           valueText={percent}

@@ -41,8 +41,14 @@ export type Wording = {
   bothDates(day: Day): string;
   /** "Today" or "Tomorrow" where it can, and no year where it is this year. */
   nearDate(day: Day, today: Day): string;
+  /** Names a month or a year once where both ends share it. */
+  range(first: Day, last: Day): string;
   time(time: Time): string;
 };
+
+export function easternDigits(text: string | number): string {
+  return String(text).replace(/\d/g, (digit) => "٠١٢٣٤٥٦٧٨٩".charAt(Number(digit)));
+}
 
 export function createWording(
   { language, digits: digitStyle }: Pick<Settings, "language" | "digits">,
@@ -67,12 +73,14 @@ export function createWording(
   const nameIn = (key: TextKey, index: number): string => t(key).split("|")[index] ?? "";
 
   const eastern = language === "ar" && digitStyle === "arabic";
-  const digits: Wording["digits"] = (text) =>
-    eastern
-      ? String(text).replace(/\d/g, (digit) => "٠١٢٣٤٥٦٧٨٩".charAt(Number(digit)))
-      : String(text);
+  const digits: Wording["digits"] = eastern ? easternDigits : String;
+  const [thousands, point] = eastern ? ["٬", "٫"] : [",", "."];
   const number: Wording["number"] = (value) =>
-    digits(String(value).replace(/\B(?=(\d{3})+$)/g, eastern ? "٬" : ","));
+    digits(
+      String(value)
+        .replace(/\B(?=(\d{3})+$)/g, thousands)
+        .replace(".", point),
+    );
 
   // A sentence names the form that it needs: `{{count, number}}`, `{{count, days}}`.
   const { formatter } = i18n.services;
@@ -119,6 +127,16 @@ export function createWording(
       if (name) return t(name);
       const parts = partsOf(day);
       return parts.year === partsOf(today).year ? dayAndMonth("gregorian", parts) : date(day);
+    },
+    range(first, last) {
+      if (first === last) return date(first);
+      const [from, to] = [partsOf(first), partsOf(last)];
+      const withinYear =
+        from.month === to.month ? digits(from.day) : dayAndMonth("gregorian", from);
+      return t("dates.range", {
+        first: from.year === to.year ? withinYear : date(first),
+        last: date(last),
+      });
     },
     time(time) {
       const hour = Number(time.slice(0, 2));

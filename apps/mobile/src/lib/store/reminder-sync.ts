@@ -10,12 +10,8 @@ import { reckoningOf } from "@/lib/rules/calendar/hijri";
 import { pendingFasts } from "@/lib/rules/fasts/overview";
 import type { Language } from "@/lib/rules/records";
 import { recordScheduled } from "@/lib/rules/reminders/choices";
-import {
-  BUDGET,
-  planInputs,
-  planReminders,
-  type PlannedReminder,
-} from "@/lib/rules/reminders/plan";
+import type { Occasion } from "@/lib/rules/reminders/occasions";
+import { BUDGET, comingOccasions, planInputs, planReminders } from "@/lib/rules/reminders/plan";
 
 import type { LedgerState, LedgerStore } from "./ledger-store";
 
@@ -27,7 +23,7 @@ export type ReminderStatus = {
   punctual: boolean;
   /** The last run left the system's list short of the plan. The next opening tries again. */
   failed: boolean;
-  coming: readonly PlannedReminder[];
+  coming: readonly Occasion[];
 };
 
 export type ReminderSync = {
@@ -123,15 +119,15 @@ export function createReminderSync(
       testAt > now && testAt <= now + TEST_DELAY_MS
         ? [testNotification(testAt, today, wording)]
         : [];
-    const coming = planReminders(ledger, now, clock.zone(), BUDGET - tests.length);
-    status.setState({ permission, punctual, coming });
+    const plan = planReminders(ledger, now, clock.zone(), BUDGET - tests.length);
+    status.setState({ permission, punctual, coming: comingOccasions(ledger, now, clock.zone()) });
 
     const context = {
       wording,
       pendingFasts: pendingFasts(ledger.fastDebts),
       discreet: ledger.settings.discreetNotifications,
     };
-    const wanted = [...tests, ...coming.map((reminder) => notificationFor(reminder, context))];
+    const wanted = [...tests, ...plan.map((reminder) => notificationFor(reminder, context))];
     const { held, failed } = await reconcile(notifier, listed, wanted, permission === "granted");
     status.setState({ failed });
     await store.act(recordScheduled(held));

@@ -24,7 +24,7 @@ import { OpenPeriodNotice } from "./OpenPeriodNotice";
 import { PeriodSheet } from "./PeriodSheet";
 
 export function ExcusedScreen(): ReactElement {
-  const { t, nearDate } = useWording();
+  const { t, nearDate, range } = useWording();
   const { open } = useOverlays();
   const confirm = useConfirm();
   const perform = usePerform();
@@ -47,10 +47,9 @@ export function ExcusedScreen(): ReactElement {
   }
 
   function render(period: ExcusedPeriod): ReactElement {
-    const first = nearDate(period.start, today);
     const title = period.end
-      ? t("dates.range", { first, last: nearDate(period.end, today) })
-      : t("excused.since", { date: first });
+      ? range(period.start, period.end)
+      : t("excused.since", { date: nearDate(period.start, today) });
     return (
       <RecordRow
         title={title}

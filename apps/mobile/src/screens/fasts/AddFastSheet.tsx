@@ -53,7 +53,7 @@ export function AddFastSheet(): ReactElement {
     formState: { errors, dirtyFields },
   } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { way: "count", count: "1", date: null },
+    defaultValues: { way: "count", count: wording.digits(1), date: null },
   });
   const { field: way } = useController({ control, name: "way" });
   const { field: date } = useController({ control, name: "date" });

@@ -73,6 +73,7 @@ export function MakeUpCard(): ReactElement {
             <Button
               grow
               icon="moon-outline"
+              look={dayOwed ? "soft" : "solid"}
               label={t("home.madeUpFast")}
               onPress={() => setStatus(fast, "madeUp")}
             />

@@ -54,18 +54,22 @@ export function Overview(): ReactElement {
   const { t } = useWording();
   const debts = useLedger(({ fastDebts }) => fastDebts);
   const prayers = useLedger((ledger) => trackedTotal(ledger, "pending"));
+  const figure = (value: number): { value: number; caption?: string } => ({
+    value,
+    caption: value === 0 ? t("home.nothingOwed") : undefined,
+  });
   return (
     <TileTray>
       <Tile
         icon="moon-outline"
         label={t("fasts.remaining")}
-        value={pendingFasts(debts)}
+        {...figure(pendingFasts(debts))}
         onPress={() => router.navigate("/fasts")}
       />
       <Tile
         icon="time-outline"
         label={t("prayers.remaining")}
-        value={prayers}
+        {...figure(prayers)}
         onPress={() => router.navigate("/prayers")}
       />
       <ZakatTile />

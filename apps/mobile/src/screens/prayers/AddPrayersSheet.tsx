@@ -27,7 +27,7 @@ export function AddPrayersSheet(): ReactElement {
   const schema = z.object({ count: requiredNumber(wording, { min: 1, max: MAX_PRAYER_COUNT }) });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { count: "1" },
+    defaultValues: { count: wording.digits(1) },
   });
 
   const add = handleSubmit(async ({ count }) => {

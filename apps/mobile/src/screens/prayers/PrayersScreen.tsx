@@ -17,7 +17,7 @@ import { trackedPrayers } from "@/lib/rules/prayers/counts";
 import { summariseDay } from "@/lib/rules/prayers/daily-log";
 import { useLedger, useToday } from "@/lib/store/hooks";
 import { ReminderOffer } from "@/screens/reminders/ReminderOffer";
-import { useLinkedDay } from "@/screens/useLinkedDay";
+import { useLinkParameter } from "@/screens/useLinkParameter";
 
 import { AddPrayersSheet } from "./AddPrayersSheet";
 import { LogDaySheet } from "./LogDaySheet";
@@ -79,7 +79,7 @@ export function PrayersScreen({ dayToLog }: { dayToLog?: Day }): ReactElement {
   const { t } = useWording();
   const { open } = useOverlays();
   const log = (day: Day): void => void open(<LogDaySheet firstShown={day} />);
-  useLinkedDay("log", dayToLog, log);
+  useLinkParameter("log", dayToLog, log);
 
   return (
     <Screen

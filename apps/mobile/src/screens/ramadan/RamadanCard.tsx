@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { YesOrNo } from "@/components/fasts/YesOrNo";
 import { Button, IconButton } from "@/components/kit/Button";
 import { Card } from "@/components/kit/Card";
+import { Icon } from "@/components/kit/Icon";
 import { Notice } from "@/components/kit/Notice";
 import { Column, Row } from "@/components/kit/Stack";
 import { Text } from "@/components/kit/Text";
@@ -22,7 +23,7 @@ import { useStrayAnswers } from "./useStrayAnswers";
 
 /** What Home says from the eve of Ramadan until it has been reviewed after Eid. */
 export function RamadanCard(): ReactElement | null {
-  const { t, hijriDate, reckoning } = useWording();
+  const { t, reckoning } = useWording();
   const today = useToday();
   const records = useLedger(fastingRecords);
   const perform = usePerform();
@@ -57,10 +58,8 @@ export function RamadanCard(): ReactElement | null {
     return (
       <Card look="gold">
         <Row>
+          <Icon name="moon" color="goldInk" />
           <Column fill>
-            <Text variant="label" color="goldInk">
-              {hijriDate(today)}
-            </Text>
             <Text role="heading" aria-level={2} variant="headline">
               {t("notifications.ramadanConfirm")}
             </Text>

@@ -29,7 +29,7 @@ import { HIJRI_YEARS, type RamadanSighting } from "@/lib/rules/records";
 import { together } from "@/lib/rules/rule";
 import { useLedger, useToday } from "@/lib/store/hooks";
 import { ConfirmFastsNotice } from "@/screens/excused/ConfirmFastsNotice";
-import { useLinkedDay } from "@/screens/useLinkedDay";
+import { useLinkParameter } from "@/screens/useLinkParameter";
 import { usePerform } from "@/screens/usePerform";
 
 import { AnswerSheet } from "./AnswerSheet";
@@ -93,14 +93,14 @@ function Sighting({ ramadan }: { ramadan: MonthSpan }): ReactElement {
 }
 
 export function RamadanScreen({ dayToAnswer }: { dayToAnswer?: Day }): ReactElement {
-  const { t, date, month, number, reckoning } = useWording();
+  const { t, range, month, number, reckoning } = useWording();
   const { open } = useOverlays();
   const perform = usePerform();
   const today = useToday();
   const records = useLedger(fastingRecords);
   const [yearsBack, setYearsBack] = useState(0);
   const ask = (day: Day): void => void open(<AnswerSheet day={day} />);
-  useLinkedDay("day", dayToAnswer, ask);
+  useLinkParameter("day", dayToAnswer, ask);
 
   const newest = latestRamadan(addDays(today, DAYS_AHEAD), reckoning);
   const ramadan = newest && ramadanOf(newest.year - yearsBack, reckoning);
@@ -130,11 +130,7 @@ export function RamadanScreen({ dayToAnswer }: { dayToAnswer?: Day }): ReactElem
     });
 
   return (
-    <Screen
-      pushed
-      title={t("ramadan.title")}
-      subtitle={t("dates.range", { first: date(ramadan.first), last: date(ramadan.last) })}
-    >
+    <Screen pushed title={t("ramadan.title")} subtitle={range(ramadan.first, ramadan.last)}>
       <ConfirmFastsNotice />
       <CalendarCard
         heading={

@@ -51,13 +51,13 @@ export function MoreScreen(): ReactElement {
           onPress={() => router.push("/zakat")}
         />
         <LinkRow
-          icon="ellipse-outline"
-          label={t("settings.counter")}
+          icon="finger-print-outline"
+          label={t("counter.title")}
           onPress={() => router.push("/counter")}
         />
         <LinkRow
           icon="library-outline"
-          label={t("settings.reference")}
+          label={t("reference.title")}
           onPress={() => router.push("/reference")}
         />
         <LinkRow

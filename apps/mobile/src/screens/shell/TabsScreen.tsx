@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { useOverlays } from "@/components/overlays/overlay-store";
 import { TabBar, TABS } from "@/components/shell/TabBar";
+import { MiniPlayer } from "@/screens/player/MiniPlayer";
 
 function BottomBars(props: BottomTabBarProps): ReactElement {
   const { state } = useOverlays();
@@ -18,6 +19,7 @@ function BottomBars(props: BottomTabBarProps): ReactElement {
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <MiniPlayer />
       <TabBar {...props} />
     </View>
   );

@@ -23,7 +23,7 @@ export const fasts: InArabic<typeof english> = {
       fidya: "فدية",
     },
     standing: {
-      pending: "لم يُقضَ بعد",
+      pending: "فات في {{date}}",
       madeUp: "قُضي في {{date}}",
       fidya: "أُخرجت فديته في {{date}}",
     },

@@ -17,6 +17,7 @@ export const home: InArabic<typeof english> = {
     madeUpFast: "قضيت صيام يوم",
     nextZakat: "الزكاة القادمة",
     zakatOverdue: "زكاة متأخرة",
+    nothingOwed: "لا شيء للقضاء",
     notSet: "لم تُحدَّد",
     nextReminder: "التذكير القادم",
     noReminder: "لا يوجد",

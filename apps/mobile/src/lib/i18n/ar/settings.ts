@@ -4,8 +4,6 @@ import type { settings as english } from "../en/settings";
 export const settings: InArabic<typeof english> = {
   settings: {
     subtitle: "الأدوات والإعدادات وبياناتك",
-    counter: "المسبحة",
-    reference: "أحكام قضاء الصيام",
     allReminders: "كل التذكيرات",
     ramadanTime: "وقت تأكيد صيام رمضان",
     discreet: "إشعارات بلا تفاصيل",

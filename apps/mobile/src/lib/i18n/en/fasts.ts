@@ -20,7 +20,7 @@ export const fasts = {
       fidya: "Fidya",
     },
     standing: {
-      pending: "Pending",
+      pending: "Missed on {{date}}",
       madeUp: "Made up on {{date}}",
       fidya: "Fidya given on {{date}}",
     },

@@ -14,6 +14,7 @@ export const home = {
     madeUpFast: "Made up a fast",
     nextZakat: "Next Zakat",
     zakatOverdue: "Zakat overdue",
+    nothingOwed: "Nothing to make up",
     notSet: "Not set",
     nextReminder: "Next reminder",
     noReminder: "None",

@@ -5,8 +5,10 @@ import { fasts } from "./fasts";
 import { home } from "./home";
 import { prayers } from "./prayers";
 import { ramadan } from "./ramadan";
+import { reference } from "./reference";
 import { reminders } from "./reminders";
 import { settings } from "./settings";
+import { supplications } from "./supplications";
 import { zakat } from "./zakat";
 
 export const en = {
@@ -17,7 +19,9 @@ export const en = {
   ...home,
   ...prayers,
   ...ramadan,
+  ...reference,
   ...reminders,
   ...settings,
+  ...supplications,
   ...zakat,
 };

@@ -1,8 +1,6 @@
 export const settings = {
   settings: {
     subtitle: "Tools, settings and your data",
-    counter: "Counter",
-    reference: "Jurisprudence reference",
     allReminders: "All reminders",
     ramadanTime: "Ramadan confirmation",
     discreet: "Discreet notifications",

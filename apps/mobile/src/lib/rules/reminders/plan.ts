@@ -57,6 +57,15 @@ function monthlyClaim(
   return picks;
 }
 
+/** The occasions that are still to come, whether or not there is a slot for them yet. */
+export function comingOccasions(ledger: Ledger, now: number, zone: string): Occasion[] {
+  if (!ledger.settings.onboarded) return [];
+  const today = wallClock(now, zone).day;
+  return listOccasions(ledger, today).filter(
+    ({ day, time }) => day > today || instantOf(day, time, zone) > now,
+  );
+}
+
 /** Every reminder that should be scheduled at `now`, soonest first, in at most `budget` slots. */
 export function planReminders(
   ledger: Ledger,
@@ -64,11 +73,8 @@ export function planReminders(
   zone: string,
   budget = BUDGET,
 ): PlannedReminder[] {
-  if (!ledger.settings.onboarded) return [];
   const today = wallClock(now, zone).day;
-  const coming = listOccasions(ledger, today).filter(
-    ({ day, time }) => day > today || instantOf(day, time, zone) > now,
-  );
+  const coming = comingOccasions(ledger, now, zone);
   const isDaily = ({ type }: Occasion): boolean => type === "morning" || type === "evening";
   const occasions = coming.filter((occasion) => !isDaily(occasion));
 
@@ -78,12 +84,9 @@ export function planReminders(
   }
   claim(occasions.filter(({ type }) => type === "zakat"));
   claim(ramadanClaim(occasions, today));
-  claim(
-    REMINDER_TYPES.flatMap(
-      (type) => coming.find((next) => next.type === type && isDaily(next)) ?? [],
-    ),
-  );
   claim(monthlyClaim(occasions, claimed, today));
+  // The next of each type, so that the daily ones cannot crowd out a weekly one.
+  claim(REMINDER_TYPES.flatMap((type) => coming.find((next) => next.type === type) ?? []));
   // Chosen dates may be months off, so they leave half of the room to the next few days.
   claim(
     occasions

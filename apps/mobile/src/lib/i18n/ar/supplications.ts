@@ -1,0 +1,62 @@
+import type { InArabic } from "../catalogue";
+import type { supplications as english } from "../en/supplications";
+
+export const supplications: InArabic<typeof english> = {
+  supplications: {
+    subtitle: "لمسة على البطاقة تزيد العدّ",
+    period: "الوقت",
+    periods: {
+      morning: "الصباح",
+      evening: "المساء",
+    },
+    counted: "{{done, number}} من {{total, number}}",
+    takeBack: "إنقاص مرة",
+    hidden: "المخفي في إعداداتك للخلاف في ثبوته: {{count, number}}",
+    finished: "اكتملت {{set}}، تقبّل الله.",
+    times: {
+      zero: "{{count, number}} مرة",
+      one: "مرة واحدة",
+      two: "مرتان",
+      few: "{{count, number}} مرات",
+      many: "{{count, number}} مرة",
+      other: "{{count, number}} مرة",
+    },
+  },
+  player: {
+    title: "المشغّل",
+    playAll: "الاستماع إلى الكل",
+    play: "تشغيل",
+    pause: "إيقاف مؤقت",
+    stop: "إنهاء الاستماع",
+    next: "التالي",
+    previous: "السابق",
+    position: "موضع التشغيل",
+    speed: "السرعة",
+    repeat: "التكرار",
+    repeats: {
+      off: "بلا تكرار",
+      item: "هذا الذكر",
+      list: "القائمة كلها",
+    },
+    failed: "تعذّر تشغيل هذا التسجيل.",
+  },
+  counter: {
+    title: "المسبحة",
+    free: "عدّ حر",
+    hint: "لمسة في أي موضع من البطاقة تزيد العدّ",
+    of: "من {{count, number}}",
+    rounds: "الدورات المكتملة: {{count, number}}",
+    minus: "إنقاص",
+    reset: "تصفير",
+    wasReset: "تم تصفير العدّاد",
+    add: "عدّاد جديد",
+    edit: "الاسم والهدف",
+    saved: "عدّاداتك",
+    name: "الاسم",
+    nameHint: "بتسميته يُحفظ عدّادًا مستقلًا.",
+    needsName: "يُرجى كتابة اسم.",
+    target: "الهدف (اختياري)",
+    targetHint: "يهتز الهاتف عند كل بلوغ للهدف.",
+    deleted: "تم حذف العدّاد",
+  },
+};
