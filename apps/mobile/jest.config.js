@@ -1,3 +1,9 @@
+// Metro compiles every package. Here FlashList needs it for its ES modules, and the bottom sheet
+// for its worklets.
+const transformIgnorePatterns = require("jest-expo/jest-preset").transformIgnorePatterns.map(
+  (pattern) => pattern.replace("(?!(", "(?!(@shopify/flash-list|@gorhom/bottom-sheet|"),
+);
+
 const moduleNameMapper = {
   "^@/assets/(.*)$": "<rootDir>/assets/$1",
   "^@/(.*)$": "<rootDir>/src/$1",
@@ -17,6 +23,8 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ["<rootDir>/**/*.test.tsx"],
+      setupFiles: ["<rootDir>/test/setup-native.js"],
+      transformIgnorePatterns,
       resolver: "react-native-reanimated/jest/resolver",
       moduleNameMapper,
     })),
