@@ -19,7 +19,7 @@ export type NarrationLink = {
 
 export type ReferenceGrade = { grader: string; grade: string | null; class: Grade; basis: string };
 
-export type ReferenceHadith = {
+type ReferenceHadith = {
   number: string | null;
   text_ar: string;
   saying_of: string | null;

@@ -32,7 +32,7 @@ export type Evidence = {
   shows: Localized;
 };
 
-export type JuristView = { heldBy: Localized; text: Localized; sources: PassageId[] };
+type JuristView = { heldBy: Localized; text: Localized; sources: PassageId[] };
 
 /** A question on which the jurists differ. */
 export type Difference = {

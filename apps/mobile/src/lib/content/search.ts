@@ -8,9 +8,9 @@ import { indexTerms, queryTerms, splitAtWords, words } from "./search-terms";
 import type { Localized } from "./types";
 
 /** A match is always whole words, because a style change inside an Arabic word breaks its joins. */
-export type Segment = { text: string; matched: boolean };
+type Segment = { text: string; matched: boolean };
 
-export type MatchedLine = Omit<ArticleLine, "text"> & { segments: Segment[] };
+type MatchedLine = Omit<ArticleLine, "text"> & { segments: Segment[] };
 
 export type ArticleMatch = {
   article: Article;

@@ -1,4 +1,4 @@
-export type PickedFile = {
+type PickedFile = {
   /** In bytes, known before anything is read. */
   size: number;
   read(): Promise<Uint8Array>;

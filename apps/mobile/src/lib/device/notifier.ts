@@ -5,7 +5,7 @@ export const CHANNELS = ["makeUp", "ramadan", "prayerLog", "zakat", "supplicatio
 export type Channel = (typeof CHANNELS)[number];
 
 /** What travels with a notification and comes back when it is tapped. */
-export type NotificationDetails = {
+type NotificationDetails = {
   channel: Channel;
   /** The civil day that the notification is about. */
   date: string;

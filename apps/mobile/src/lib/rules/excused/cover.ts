@@ -5,7 +5,7 @@ import { PRAYERS, type ExcusedPeriod, type Prayer } from "../records";
  * How long a period with no end is taken to last, so that a forgotten one does not silence
  * reminders for good. These are generous bounds for the app, not a ruling: an end can be set later.
  */
-export const OPEN_PERIOD_DAYS: Record<ExcusedPeriod["kind"], number> = {
+const OPEN_PERIOD_DAYS: Record<ExcusedPeriod["kind"], number> = {
   menstruation: 15,
   postnatal: 60,
 };

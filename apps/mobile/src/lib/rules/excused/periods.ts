@@ -10,7 +10,7 @@ import { PRAYERS, type ExcusedPeriod, type FastDebt } from "../records";
 import { together, type Refusal, type Rule } from "../rule";
 import { excusedPrayers, lastDayOf, periodOn } from "./cover";
 
-export const MAX_PERIOD_DAYS = 90;
+const MAX_PERIOD_DAYS = 90;
 
 function daysOf(period: ExcusedPeriod): Day[] {
   return daysThrough(period.start, lastDayOf(period));

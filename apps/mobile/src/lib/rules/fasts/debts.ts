@@ -5,7 +5,7 @@ import { withRecord } from "../lists";
 import type { FastDebt, RamadanDay, Reason } from "../records";
 import type { Moment, Refusal, Rule } from "../rule";
 
-export const MAX_FASTS_IN_YEAR = 30;
+const MAX_FASTS_IN_YEAR = 30;
 export const MAX_EARLIER_FASTS = 3000;
 
 /** How many more days the year can hold. A year of null is "Earlier years". */

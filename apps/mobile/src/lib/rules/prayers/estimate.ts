@@ -2,7 +2,7 @@ import { daysBetween, type Day } from "../calendar/days";
 import { LUNAR_MONTH_DAYS } from "../calendar/umm-al-qura";
 import type { CalendarName } from "../records";
 
-export const MONTH_DAYS: Record<CalendarName, number> = {
+const MONTH_DAYS: Record<CalendarName, number> = {
   hijri: LUNAR_MONTH_DAYS,
   gregorian: 365.2425 / 12,
 };

@@ -32,7 +32,7 @@ export function comingDueDays(
   return days;
 }
 
-export type DueStanding = "overdue" | "upcoming" | "paid";
+type DueStanding = "overdue" | "upcoming" | "paid";
 export type DatedDue = { due: ZakatDue; day: Day | null; standing: DueStanding };
 
 /** In order of date. */
