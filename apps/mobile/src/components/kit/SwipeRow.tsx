@@ -1,5 +1,5 @@
 import { useRef, type ReactElement, type ReactNode } from "react";
-import { I18nManager } from "react-native";
+import { I18nManager, Platform } from "react-native";
 import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
@@ -25,6 +25,16 @@ type SwipeRowProps = {
   backward: SwipeAction;
   children: ReactNode;
 };
+
+/** A browser ends a drag of the mouse with a click, which must not press the row. */
+function dropClickAfterDrag(): void {
+  if (Platform.OS !== "web") return;
+  const drag = new AbortController();
+  const options = { capture: true, signal: drag.signal };
+  document.addEventListener("click", (click) => click.stopPropagation(), options);
+  document.addEventListener("pointerup", () => setTimeout(() => drag.abort()), options);
+  document.addEventListener("pointerdown", () => drag.abort(), options);
+}
 
 export function SwipeRow({ forward, backward, children }: SwipeRowProps): ReactElement {
   const styles = useStyles();
@@ -56,6 +66,7 @@ export function SwipeRow({ forward, backward, children }: SwipeRowProps): ReactE
         overshootFriction={8}
         renderLeftActions={() => panel(left)}
         renderRightActions={() => panel(right)}
+        onSwipeableOpenStartDrag={dropClickAfterDrag}
         onSwipeableWillOpen={(direction) => {
           swipeable.current?.close();
           (direction === SwipeDirection.RIGHT ? left : right).run();
