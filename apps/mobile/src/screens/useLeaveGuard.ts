@@ -3,6 +3,8 @@ import { useState } from "react";
 
 import { useDiscardQuestion } from "@/components/overlays/useDiscardQuestion";
 
+import { useUnsaved } from "./useUnsaved";
+
 /** Asks before a screen is left with something unsaved. The result lifts the guard. */
 export function useLeaveGuard(dirty: boolean): () => void {
   const mayDiscard = useDiscardQuestion();
@@ -12,8 +14,10 @@ export function useLeaveGuard(dirty: boolean): () => void {
     setLifted(true);
     repeat();
   });
-  return () => {
+  function lift(): void {
     setLifted(true);
     stopPreventing();
-  };
+  }
+  useUnsaved(dirty && !lifted, lift);
+  return lift;
 }

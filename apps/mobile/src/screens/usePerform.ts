@@ -1,4 +1,6 @@
-import { useOverlays } from "@/components/overlays/overlay-store";
+import { useRef } from "react";
+
+import { absorbSecondTap, useOverlays } from "@/components/overlays/overlay-store";
 import { useWording } from "@/lib/i18n/useWording";
 import type { Ledger } from "@/lib/rules/ledger";
 import { isRefusal, reversal, type Rule } from "@/lib/rules/rule";
@@ -12,13 +14,17 @@ export type Perform = (
   report?: Report | ((after: Ledger) => Report),
 ) => Promise<Ledger | null>;
 
-/** Applies a rule for the user. It resolves to the new ledger, or says why not and gives null. */
-export function usePerform(): Perform {
+/**
+ * Applies a rule for the user. It resolves to the new ledger, or says why not and gives null.
+ * A double tap on a reported action counts as one, unless the user is `counting` with their taps.
+ */
+export function usePerform({ counting }: { counting?: boolean } = {}): Perform {
   const { store } = useRuntime();
   const { say, state } = useOverlays();
   const { t } = useWording();
 
   return async (rule, report) => {
+    if (report && !counting) absorbSecondTap();
     const result = await store.act(rule);
     if (isRefusal(result)) {
       say({ text: t(`refusals.${result}`), problem: true });
@@ -41,6 +47,19 @@ export function usePerform(): Perform {
       // The message on show is about an older action, and its Undo would now mislead.
       say(null);
     }
+    return after;
+  };
+}
+
+/** Like `usePerform`, for a form: it is saved once, however often its button is pressed. */
+export function useSubmit(): Perform {
+  const perform = usePerform();
+  const submitted = useRef(false);
+  return async (rule, report) => {
+    if (submitted.current) return null;
+    submitted.current = true;
+    const after = await perform(rule, report);
+    submitted.current = after !== null;
     return after;
   };
 }

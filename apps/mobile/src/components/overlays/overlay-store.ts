@@ -7,6 +7,19 @@ import { LEAVE_MS } from "@/theme/motion";
 
 export type Message = { text: string; detail?: string; problem?: boolean; undo?(): void };
 
+const DOUBLE_TAP_MS = 300;
+
+/** True while taps are to reach nothing. */
+export const tapShield = createStore(() => false);
+let shieldTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** For a tap that puts something else under the finger, which a second tap would then press. */
+export function absorbSecondTap(): void {
+  tapShield.setState(true);
+  clearTimeout(shieldTimer);
+  shieldTimer = setTimeout(() => tapShield.setState(false), DOUBLE_TAP_MS);
+}
+
 type Layer = { id: number; content: ReactElement; leaving: boolean; close(): void };
 
 type OverlayState = {
@@ -23,6 +36,8 @@ type OverlayState = {
  */
 export type Overlays = {
   state: StoreApi<OverlayState>;
+  /** The forms that hold something unsaved. */
+  unsaved: Set<{ discard(): void }>;
   /** Shows a sheet or a dialog, and returns the function that closes it. */
   open(content: ReactElement, onClosed?: () => void): () => void;
   closeAll(): void;
@@ -47,10 +62,12 @@ export function createOverlays(): Overlays {
 
   return {
     state,
+    unsaved: new Set(),
     announce,
     open(content, onClosed) {
       const id = ++lastId;
       function close(): void {
+        absorbSecondTap();
         Keyboard.dismiss();
         state.setState(({ layers }) => ({
           layers: layers.map((layer) => (layer.id === id ? { ...layer, leaving: true } : layer)),
@@ -62,6 +79,10 @@ export function createOverlays(): Overlays {
         );
         onClosed?.();
       }
+      // On a slow phone both halves of a double tap reach the button before the shield is drawn.
+      const top = state.getState().layers.at(-1);
+      if (tapShield.getState() && top?.content.type === content.type) top.close();
+      absorbSecondTap();
       Keyboard.dismiss();
       state.setState(({ layers }) => ({
         layers: [...layers, { id, content, leaving: false, close }],

@@ -40,7 +40,7 @@ export function CounterScreen(): ReactElement {
   const { t } = useWording();
   const { open } = useOverlays();
   const { store, services } = useRuntime();
-  const perform = usePerform();
+  const perform = usePerform({ counting: true });
   const [chosen, setChosen] = useState(FREE_COUNTER.id);
   const names = useLedger(
     ({ counters }) =>
@@ -53,12 +53,14 @@ export function CounterScreen(): ReactElement {
   const current = (): Counter => counterIn(store.getState().ledger, id);
   const edit = (counter?: Counter): void =>
     void open(<CounterSheet counter={counter} onSaved={setChosen} />);
-  // Adding the old count back keeps any taps made since the reset.
-  const reset = (): void =>
-    void perform(resetCounter(id), {
-      text: t("counter.wasReset"),
-      undo: addToCounter(id, current().count),
-    });
+
+  function reset(): void {
+    const { count } = current();
+    // A second reset must not take the place of the first one's Undo.
+    if (count === 0) return;
+    // Adding the old count back keeps any taps made since the reset.
+    void perform(resetCounter(id), { text: t("counter.wasReset"), undo: addToCounter(id, count) });
+  }
 
   return (
     <Screen

@@ -6,14 +6,14 @@ import * as z from "zod";
 import { Button } from "@/components/kit/Button";
 import { FormField } from "@/components/kit/FormField";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { useServices } from "@/lib/device/useServices";
 import { limitedText, optionalNumber } from "@/lib/i18n/field-schemas";
 import { useWording } from "@/lib/i18n/useWording";
 import { MAX_NAME_LENGTH, MAX_TALLY, type Counter } from "@/lib/rules/records";
 import { together } from "@/lib/rules/rule";
 import { addToCounter, deleteCounter, FREE_COUNTER, saveCounter } from "@/lib/rules/tallies";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 type CounterSheetProps = { counter?: Counter; onSaved(id: string): void };
 
@@ -22,7 +22,7 @@ export function CounterSheet({ counter, onSaved }: CounterSheetProps): ReactElem
   const { t, digits } = wording;
   const { system } = useServices();
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const free = counter?.id === FREE_COUNTER.id ? counter : null;
 
   const schema = z.object({
@@ -43,13 +43,13 @@ export function CounterSheet({ counter, onSaved }: CounterSheetProps): ReactElem
       saveCounter({ id, ...fields }),
       ...(moved ? [addToCounter(id, free.count), deleteCounter(free.id)] : []),
     );
-    if (!(await perform(rule))) return;
+    if (!(await submit(rule))) return;
     onSaved(id);
     close();
   });
 
   return (
-    <Sheet title={t(counter ? "counter.edit" : "counter.add")} dirty={formState.isDirty}>
+    <FormSheet title={t(counter ? "counter.edit" : "counter.add")} dirty={formState.isDirty}>
       <FormField
         control={control}
         name="name"
@@ -70,10 +70,10 @@ export function CounterSheet({ counter, onSaved }: CounterSheetProps): ReactElem
           icon="trash-outline"
           label={t("common.delete")}
           onPress={() =>
-            perform(deleteCounter(counter.id), { text: t("counter.deleted") }).then(close)
+            submit(deleteCounter(counter.id), { text: t("counter.deleted") }).then(close)
           }
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

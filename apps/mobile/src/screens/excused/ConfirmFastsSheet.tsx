@@ -14,6 +14,7 @@ import { toggled } from "@/lib/rules/lists";
 import type { ExcusedPeriod } from "@/lib/rules/records";
 import { together } from "@/lib/rules/rule";
 import { useAddDatedFasts } from "@/screens/fasts/useAddDatedFasts";
+import { useSubmit } from "@/screens/usePerform";
 
 export function ConfirmFastsSheet({
   period,
@@ -24,7 +25,7 @@ export function ConfirmFastsSheet({
 }): ReactElement {
   const { t, fullDate, hijriDate } = useWording();
   const close = useClose();
-  const addDatedFasts = useAddDatedFasts();
+  const addDatedFasts = useAddDatedFasts(useSubmit());
   const [fasted, setFasted] = useState<Day[]>([]);
   const missed = days.filter((day) => !fasted.includes(day));
 

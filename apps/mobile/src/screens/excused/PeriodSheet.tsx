@@ -7,7 +7,6 @@ import { Segmented } from "@/components/kit/Choices";
 import { SwitchRow } from "@/components/kit/SettingRow";
 import { Text } from "@/components/kit/Text";
 import { useClose, useOverlays } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { PrayerChips } from "@/components/prayers/PrayerChips";
 import { useWording } from "@/lib/i18n/useWording";
 import { earlier } from "@/lib/rules/calendar/days";
@@ -18,7 +17,8 @@ import { DAILY_PRAYERS, PERIOD_KINDS, type ExcusedPeriod } from "@/lib/rules/rec
 import { isRefusal, type Refusal } from "@/lib/rules/rule";
 import { useRuntime, useToday } from "@/lib/store/hooks";
 import type { Change } from "@/lib/store/ledger-store";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 import { ConfirmFastsSheet } from "./ConfirmFastsSheet";
 
@@ -60,7 +60,7 @@ export function PeriodSheet({ period }: { period?: ExcusedPeriod }): ReactElemen
   const { services } = useRuntime();
   const { open } = useOverlays();
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const today = useToday();
   const [initial] = useState(
     (): ExcusedPeriod =>
@@ -77,7 +77,7 @@ export function PeriodSheet({ period }: { period?: ExcusedPeriod }): ReactElemen
   const change = (changes: Partial<ExcusedPeriod>): void => setDraft({ ...draft, ...changes });
 
   async function save(): Promise<void> {
-    const after = await perform(savePeriod(draft), { text: t("excused.saved") });
+    const after = await submit(savePeriod(draft), { text: t("excused.saved") });
     if (!after) return;
     close();
     const days = unconfirmedFasts(after, draft, today);
@@ -85,7 +85,7 @@ export function PeriodSheet({ period }: { period?: ExcusedPeriod }): ReactElemen
   }
 
   return (
-    <Sheet title={t("excused.title")} dirty={draft !== initial}>
+    <FormSheet title={t("excused.title")} dirty={draft !== initial}>
       <Segmented
         label={t("excused.kind")}
         options={PERIOD_KINDS}
@@ -133,6 +133,6 @@ export function PeriodSheet({ period }: { period?: ExcusedPeriod }): ReactElemen
       )}
       <Preview period={draft} />
       <Button label={t("common.save")} onPress={save} />
-    </Sheet>
+    </FormSheet>
   );
 }

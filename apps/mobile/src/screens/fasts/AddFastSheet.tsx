@@ -10,7 +10,6 @@ import { Button } from "@/components/kit/Button";
 import { Segmented } from "@/components/kit/Choices";
 import { FormField } from "@/components/kit/FormField";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { requiredDay, requiredNumber } from "@/lib/i18n/field-schemas";
 import { useWording } from "@/lib/i18n/useWording";
 import { earlier } from "@/lib/rules/calendar/days";
@@ -19,7 +18,8 @@ import { latestRamadan } from "@/lib/rules/calendar/seasons";
 import { addFastOn, addFasts, MAX_EARLIER_FASTS, roomInYear } from "@/lib/rules/fasts/debts";
 import type { Reason } from "@/lib/rules/records";
 import { useLedger, useToday } from "@/lib/store/hooks";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 import { useAddDatedFasts } from "./useAddDatedFasts";
 
@@ -29,8 +29,8 @@ export function AddFastSheet(): ReactElement {
   const wording = useWording();
   const { t, reckoning } = wording;
   const close = useClose();
-  const perform = usePerform();
-  const addDatedFasts = useAddDatedFasts();
+  const submit = useSubmit();
+  const addDatedFasts = useAddDatedFasts(submit);
   const today = useToday();
   const debts = useLedger(({ fastDebts }) => fastDebts);
   const ramadan = latestRamadan(today, reckoning);
@@ -68,7 +68,7 @@ export function AddFastSheet(): ReactElement {
           type: "yearFull",
           message: t("fasts.yearFull", { room: roomInYear(debts, hijriYear) }),
         });
-      } else if (await perform(addFasts(form.count, hijriYear, reason), { text })) close();
+      } else if (await submit(addFasts(form.count, hijriYear, reason), { text })) close();
     });
 
   function chooseYear(hijriYear: number | null): void {
@@ -77,7 +77,7 @@ export function AddFastSheet(): ReactElement {
   }
 
   return (
-    <Sheet title={t("fasts.add")} dirty={Boolean(dirtyFields.count || dirtyFields.date)}>
+    <FormSheet title={t("fasts.add")} dirty={Boolean(dirtyFields.count || dirtyFields.date)}>
       <Segmented
         label={t("fasts.way")}
         options={WAYS}
@@ -112,6 +112,6 @@ export function AddFastSheet(): ReactElement {
       )}
       <ReasonChips value={reason} onChange={setReason} />
       <Button label={t("common.add")} onPress={addTo(year)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,12 +4,12 @@ import type { Day } from "@/lib/rules/calendar/days";
 import { mergeCountedDay, undatedTwin } from "@/lib/rules/fasts/debts";
 import { together, type Rule } from "@/lib/rules/rule";
 import { useRuntime } from "@/lib/store/hooks";
-import { usePerform } from "@/screens/usePerform";
+import { usePerform, type Perform } from "@/screens/usePerform";
 
 type AddDatedFasts = (rule: Rule, dates: readonly Day[], report: string) => Promise<boolean>;
 
 /** Applies a rule that adds dated debts, then asks whether a plain count had included them. */
-export function useAddDatedFasts(): AddDatedFasts {
+export function useAddDatedFasts(add: Perform): AddDatedFasts {
   const { t } = useWording();
   const { store } = useRuntime();
   const confirm = useConfirm();
@@ -29,7 +29,7 @@ export function useAddDatedFasts(): AddDatedFasts {
 
   return async (rule, dates, text) => {
     const held = store.getState().ledger.fastDebts.length;
-    const after = await perform(rule, { text });
+    const after = await add(rule, { text });
     if (!after) return false;
     // Days added once the year was full have been merged already, and raised no count.
     const added = dates.slice(0, after.fastDebts.length - held);

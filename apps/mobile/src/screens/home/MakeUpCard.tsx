@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/kit/Button";
 import { Card } from "@/components/kit/Card";
 import { Column, Row } from "@/components/kit/Stack";
 import { Text } from "@/components/kit/Text";
+import { useOverlays } from "@/components/overlays/overlay-store";
 import { PrayerCell } from "@/components/prayers/PrayerCell";
 import { useWording } from "@/lib/i18n/useWording";
 import { oldestPendingFast } from "@/lib/rules/fasts/overview";
@@ -14,6 +14,7 @@ import { DAILY_PRAYERS } from "@/lib/rules/records";
 import { useLedger } from "@/lib/store/hooks";
 import { useFastActions } from "@/screens/fasts/useFastActions";
 import { GoalProgress } from "@/screens/prayers/GoalProgress";
+import { GoalSheet } from "@/screens/prayers/GoalSheet";
 import { usePrayerActions } from "@/screens/prayers/usePrayerActions";
 import { useTheme } from "@/theme/useTheme";
 
@@ -24,6 +25,7 @@ const FIVE_CELLS_WIDTH = 356;
 /** What is owed of each prayer, and the ways to make up with one tap. */
 export function MakeUpCard(): ReactElement {
   const { t } = useWording();
+  const { open } = useOverlays();
   const { width } = useTheme();
   const settings = useLedger((ledger) => ledger.settings);
   const prayerTotals = useLedger((ledger) => ledger.prayerTotals);
@@ -86,7 +88,7 @@ export function MakeUpCard(): ReactElement {
           look="plain"
           icon="flag-outline"
           label={t("progress.setGoal")}
-          onPress={() => router.push("/progress")}
+          onPress={() => open(<GoalSheet current={null} />)}
         />
       )}
     </Card>

@@ -7,7 +7,6 @@ import * as z from "zod";
 import { Button } from "@/components/kit/Button";
 import { FormField } from "@/components/kit/FormField";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { PrayerChips } from "@/components/prayers/PrayerChips";
 import { requiredNumber } from "@/lib/i18n/field-schemas";
 import { useWording } from "@/lib/i18n/useWording";
@@ -15,13 +14,14 @@ import { keyed, toggled } from "@/lib/rules/lists";
 import { addMissedPrayers, trackedPrayers } from "@/lib/rules/prayers/counts";
 import { MAX_PRAYER_COUNT, type Prayer } from "@/lib/rules/records";
 import { useLedger } from "@/lib/store/hooks";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 export function AddPrayersSheet(): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const prayers = useLedger(({ settings }) => trackedPrayers(settings));
   const [chosen, setChosen] = useState<Prayer[]>([]);
   const schema = z.object({ count: requiredNumber(wording, { min: 1, max: MAX_PRAYER_COUNT }) });
@@ -32,7 +32,7 @@ export function AddPrayersSheet(): ReactElement {
 
   const add = handleSubmit(async ({ count }) => {
     const text = t("prayers.added", { count: count * chosen.length });
-    if (await perform(addMissedPrayers(keyed(chosen, () => count)), { text })) close();
+    if (await submit(addMissedPrayers(keyed(chosen, () => count)), { text })) close();
   });
 
   function estimate(): void {
@@ -41,7 +41,7 @@ export function AddPrayersSheet(): ReactElement {
   }
 
   return (
-    <Sheet title={t("prayers.add")} dirty={formState.isDirty}>
+    <FormSheet title={t("prayers.add")} dirty={formState.isDirty}>
       <PrayerChips
         label={t("prayers.which")}
         options={prayers}
@@ -51,6 +51,6 @@ export function AddPrayersSheet(): ReactElement {
       <FormField numeric control={control} name="count" label={t("prayers.howMany")} />
       <Button label={t("common.add")} disabled={chosen.length === 0} onPress={add} />
       <Button look="soft" icon="calculator-outline" label={t("backlog.title")} onPress={estimate} />
-    </Sheet>
+    </FormSheet>
   );
 }

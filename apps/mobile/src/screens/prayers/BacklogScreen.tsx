@@ -23,7 +23,7 @@ import { estimateBacklog, stretchBetween } from "@/lib/rules/prayers/estimate";
 import type { CalendarName } from "@/lib/rules/records";
 import { useLedger, useToday } from "@/lib/store/hooks";
 import { useLeaveGuard } from "@/screens/useLeaveGuard";
-import { usePerform } from "@/screens/usePerform";
+import { useSubmit } from "@/screens/usePerform";
 import { useTheme } from "@/theme/useTheme";
 
 const WAYS = ["length", "dates"] as const;
@@ -35,7 +35,7 @@ export function BacklogScreen(): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const { cramped } = useTheme();
-  const perform = usePerform();
+  const submit = useSubmit();
   const today = useToday();
   const prayers = useLedger(({ settings }) => trackedPrayers(settings));
   const [way, setWay] = useState<(typeof WAYS)[number]>("length");
@@ -53,7 +53,6 @@ export function BacklogScreen(): ReactElement {
     defaultValues: keyed(FIELDS, () => ""),
   });
   const typed = useWatch({ control });
-  const [saved, setSaved] = useState(false);
   const liftGuard = useLeaveGuard(formState.isDirty || first !== null);
 
   const range = first && last ? stretchBetween(first, last) : undefined;
@@ -69,8 +68,7 @@ export function BacklogScreen(): ReactElement {
 
   async function save(): Promise<void> {
     const text = t("prayers.added", { count: owedDays * chosen.length });
-    if (!(await perform(addMissedPrayers(keyed(chosen, () => owedDays)), { text }))) return;
-    setSaved(true);
+    if (!(await submit(addMissedPrayers(keyed(chosen, () => owedDays)), { text }))) return;
     liftGuard();
     router.dismissTo("/prayers");
   }
@@ -147,11 +145,7 @@ export function BacklogScreen(): ReactElement {
           </Card>
         )}
       </Section>
-      <Button
-        label={t("backlog.save")}
-        disabled={owedDays * chosen.length === 0 || saved}
-        onPress={save}
-      />
+      <Button label={t("backlog.save")} disabled={owedDays * chosen.length === 0} onPress={save} />
     </Screen>
   );
 }

@@ -7,12 +7,12 @@ import { Button } from "@/components/kit/Button";
 import { Card } from "@/components/kit/Card";
 import { FormField } from "@/components/kit/FormField";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { requiredNumber } from "@/lib/i18n/field-schemas";
 import { useWording } from "@/lib/i18n/useWording";
 import { DAILY_PRAYERS, MAX_DAILY_GOAL } from "@/lib/rules/records";
 import { changeSettings } from "@/lib/rules/settings";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 import { GoalProgress } from "./GoalProgress";
 
@@ -20,7 +20,7 @@ export function GoalSheet({ current }: { current: number | null }): ReactElement
   const wording = useWording();
   const { t, digits } = wording;
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const schema = z.object({ goal: requiredNumber(wording, { min: 1, max: MAX_DAILY_GOAL }) });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -28,10 +28,10 @@ export function GoalSheet({ current }: { current: number | null }): ReactElement
   });
   const typed = schema.safeParse(useWatch({ control })).data;
   const save = (dailyGoal: number | null): Promise<void> =>
-    perform(changeSettings({ dailyGoal })).then(close);
+    submit(changeSettings({ dailyGoal })).then(close);
 
   return (
-    <Sheet title={t("progress.goal")} dirty={formState.isDirty}>
+    <FormSheet title={t("progress.goal")} dirty={formState.isDirty}>
       <FormField
         numeric
         control={control}
@@ -48,6 +48,6 @@ export function GoalSheet({ current }: { current: number | null }): ReactElement
       {current !== null && (
         <Button look="plain" label={t("progress.removeGoal")} onPress={() => save(null)} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

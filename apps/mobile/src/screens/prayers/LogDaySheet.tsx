@@ -4,7 +4,6 @@ import { DateField } from "@/components/dates/DateField";
 import { Button } from "@/components/kit/Button";
 import { Column } from "@/components/kit/Stack";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { MarkRow } from "@/components/prayers/MarkRow";
 import { useWording } from "@/lib/i18n/useWording";
 import { monthOf, type Day } from "@/lib/rules/calendar/days";
@@ -15,12 +14,13 @@ import { logDay } from "@/lib/rules/prayers/daily-log";
 import { marksOn, type Marks } from "@/lib/rules/prayers/history";
 import type { Mark, Prayer } from "@/lib/rules/records";
 import { useLedger, useLedgerMonth, useToday } from "@/lib/store/hooks";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 export function LogDaySheet({ firstShown }: { firstShown: Day }): ReactElement {
   const { t } = useWording();
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const today = useToday();
   const [day, setDay] = useState(firstShown);
   const [changes, setChanges] = useState<Marks>({});
@@ -35,11 +35,11 @@ export function LogDaySheet({ firstShown }: { firstShown: Day }): ReactElement {
   const anyMissed = due.some((prayer) => markOf(prayer) === "missed");
 
   async function save(marks: Marks): Promise<void> {
-    if (await perform(logDay(day, marks), { text: t("log.saved") })) close();
+    if (await submit(logDay(day, marks), { text: t("log.saved") })) close();
   }
 
   return (
-    <Sheet title={t("log.logDay")} dirty={Object.keys(changes).length > 0}>
+    <FormSheet title={t("log.logDay")} dirty={Object.keys(changes).length > 0}>
       <DateField label={t("dates.date")} value={day} today={today} max={today} onChange={setDay} />
       <Column gap="xs">
         {prayers.map((prayer) => (
@@ -65,6 +65,6 @@ export function LogDaySheet({ firstShown }: { firstShown: Day }): ReactElement {
           onPress={() => save(changes)}
         />
       </Column>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -78,8 +78,9 @@ function RecentDays({ onLog }: { onLog(day: Day): void }): ReactElement {
 export function PrayersScreen({ dayToLog }: { dayToLog?: Day }): ReactElement {
   const { t } = useWording();
   const { open } = useOverlays();
+  const today = useToday();
   const log = (day: Day): void => void open(<LogDaySheet firstShown={day} />);
-  useLinkParameter("log", dayToLog, log);
+  useLinkParameter("log", dayToLog, (day) => day <= today && log(day));
 
   return (
     <Screen

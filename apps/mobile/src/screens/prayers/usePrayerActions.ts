@@ -24,6 +24,7 @@ export function usePrayerActions(): PrayerActions {
   const { store, services } = useRuntime();
   const { announce } = useOverlays();
   const perform = usePerform();
+  const count = usePerform({ counting: true });
 
   const left = ({ prayerTotals }: Ledger, prayers: readonly Prayer[]): string =>
     t("common.remaining", { count: sumOf(prayers, (prayer) => prayerTotals[prayer].pending) });
@@ -37,13 +38,13 @@ export function usePrayerActions(): PrayerActions {
           .map((prayer) => t(`prayers.names.${prayer}`)),
       );
       services.system.vibrate("tick");
-      void perform(makeUpPrayers(prayers), (after) => ({
+      void count(makeUpPrayers(prayers), (after) => ({
         text: t("prayers.madeUp", { names }),
         detail: left(after, prayers),
       }));
     },
     async step(prayer, step) {
-      const after = await perform(
+      const after = await count(
         step > 0 ? addMissedPrayers({ [prayer]: 1 }) : correctPrayer(prayer),
       );
       if (after) announce(list([t(`prayers.names.${prayer}`), left(after, [prayer])]));

@@ -8,6 +8,7 @@ import { Icon } from "@/components/kit/Icon";
 import { Notice } from "@/components/kit/Notice";
 import { Column, Row } from "@/components/kit/Stack";
 import { Text } from "@/components/kit/Text";
+import { absorbSecondTap } from "@/components/overlays/overlay-store";
 import { useWording } from "@/lib/i18n/useWording";
 import { addDays } from "@/lib/rules/calendar/days";
 import { latestRamadan } from "@/lib/rules/calendar/seasons";
@@ -33,8 +34,11 @@ export function RamadanCard(): ReactElement | null {
   const tomorrow = addDays(today, 1);
   const ramadan = latestRamadan(tomorrow, reckoning);
   if (!ramadan) return null;
-  const sighted = (changes: Partial<RamadanSighting>): void =>
+  const sighted = (changes: Partial<RamadanSighting>): void => {
+    // The card that takes this one's place has the opposite button.
+    absorbSecondTap();
     void moveCalendar(setSighting({ ...sightingOf(ramadan), ...changes }), ramadan.year);
+  };
 
   if (ramadan.first === tomorrow) {
     return (

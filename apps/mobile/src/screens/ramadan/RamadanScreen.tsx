@@ -100,7 +100,11 @@ export function RamadanScreen({ dayToAnswer }: { dayToAnswer?: Day }): ReactElem
   const records = useLedger(fastingRecords);
   const [yearsBack, setYearsBack] = useState(0);
   const ask = (day: Day): void => void open(<AnswerSheet day={day} />);
-  useLinkParameter("day", dayToAnswer, ask);
+  useLinkParameter("day", dayToAnswer, (day) => {
+    // A prompt can outlive its day's place in Ramadan, when the sighting is changed afterwards.
+    const itsRamadan = latestRamadan(day, reckoning);
+    if (itsRamadan && day <= earlier(today, itsRamadan.last)) ask(day);
+  });
 
   const newest = latestRamadan(addDays(today, DAYS_AHEAD), reckoning);
   const ramadan = newest && ramadanOf(newest.year - yearsBack, reckoning);

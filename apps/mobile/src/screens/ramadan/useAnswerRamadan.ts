@@ -11,7 +11,7 @@ export function useAnswerRamadan(): (date: Day, answer: Answer) => Promise<void>
   const { store } = useRuntime();
   const confirm = useConfirm();
   const perform = usePerform();
-  const addDatedFasts = useAddDatedFasts();
+  const addDatedFasts = useAddDatedFasts(perform);
 
   return async (date, answer) => {
     if (answerOn(store.getState().ledger, date) === answer) return;

@@ -18,6 +18,7 @@ export function RecoveryScreen(): ReactElement {
   const deleteAll = useDeleteAll();
 
   async function retry(): Promise<void> {
+    say(null);
     await store.open();
     if (store.getState().phase !== "ready")
       say({ text: t("trouble.stillUnreadable"), problem: true });

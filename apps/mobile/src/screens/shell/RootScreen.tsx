@@ -13,6 +13,7 @@ import { Surroundings } from "./Surroundings";
 
 const APP_ROUTES = [
   "(tabs)",
+  "+not-found",
   "about",
   "backlog",
   "counter",

@@ -16,6 +16,8 @@ import { PALETTES } from "@/theme/colors";
 import { MAX_TEXT_SCALE } from "@/theme/typography";
 import { ThemeContext, type Theme } from "@/theme/useTheme";
 
+import { TapShield } from "./TapShield";
+
 const TWO_COLUMN_WIDTH = 270;
 
 /** What every screen stands in: the language, its direction, the theme and the overlays. */
@@ -61,6 +63,7 @@ export function Surroundings({ children }: { children: ReactNode }): ReactElemen
               >
                 <StatusBar style={scheme === "dark" ? "light" : "dark"} />
                 <OverlayHost>{children}</OverlayHost>
+                <TapShield />
               </Directed>
             </GestureHandlerRootView>
           </LocaleProvider>

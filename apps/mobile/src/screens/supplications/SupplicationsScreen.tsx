@@ -16,7 +16,7 @@ import { useWording } from "@/lib/i18n/useWording";
 import type { Day } from "@/lib/rules/calendar/days";
 import type { Ledger } from "@/lib/rules/ledger";
 import { recitedCount } from "@/lib/rules/tallies";
-import { useLedger, useRuntime } from "@/lib/store/hooks";
+import { useLedger, useRuntime, useToday } from "@/lib/store/hooks";
 import { useLinkParameter } from "@/screens/useLinkParameter";
 
 import { SupplicationItem } from "./SupplicationItem";
@@ -57,7 +57,12 @@ export function SupplicationsScreen({ linkedPeriod }: { linkedPeriod?: Period })
   const hideDisputed = useLedger(({ settings }) => settings.hideDisputed);
   const list = useRef<FlashListRef<Supplication>>(null);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(pause.current), [period]);
+  const today = useToday();
+  // Each reading starts at the top, and not where the last one ended.
+  useEffect(() => {
+    list.current?.scrollToTop();
+    return () => clearTimeout(pause.current);
+  }, [period, today]);
 
   const all = supplicationsOf(period);
   const items = hideDisputed ? all.filter((item) => !isDisputed(item)) : all;

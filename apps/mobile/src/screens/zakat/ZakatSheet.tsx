@@ -9,7 +9,6 @@ import { RowGroup } from "@/components/kit/Card";
 import { FormField } from "@/components/kit/FormField";
 import { SwitchRow } from "@/components/kit/SettingRow";
 import { useClose } from "@/components/overlays/overlay-store";
-import { Sheet } from "@/components/overlays/Sheet";
 import { useServices } from "@/lib/device/useServices";
 import { limitedText, requiredDay, requiredNumber } from "@/lib/i18n/field-schemas";
 import { useWording } from "@/lib/i18n/useWording";
@@ -17,7 +16,8 @@ import { civilDay, dateIn } from "@/lib/rules/calendar/hijri";
 import { CALENDARS, MAX_LEAD_DAYS, MAX_NOTE_LENGTH, type ZakatDue } from "@/lib/rules/records";
 import { deleteZakat, dueDay, saveZakat } from "@/lib/rules/zakat/dues";
 import { useToday } from "@/lib/store/hooks";
-import { usePerform } from "@/screens/usePerform";
+import { FormSheet } from "@/screens/FormSheet";
+import { useSubmit } from "@/screens/usePerform";
 
 const USUAL_LEAD_DAYS = 7;
 
@@ -26,7 +26,7 @@ export function ZakatSheet({ due }: { due?: ZakatDue }): ReactElement {
   const { t, digits, reckoning } = wording;
   const { system } = useServices();
   const close = useClose();
-  const perform = usePerform();
+  const submit = useSubmit();
   const today = useToday();
   const [id] = useState(() => due?.id ?? system.newId());
 
@@ -70,7 +70,7 @@ export function ZakatSheet({ due }: { due?: ZakatDue }): ReactElement {
   const save = handleSubmit(async ({ day: _day, dayAfter: wantsLacking, ...fields }) => {
     const date = (wantsLacking && lacking) || picked;
     if (
-      await perform(date ? saveZakat({ id, date, ...fields }) : () => "hijriUnavailable", {
+      await submit(date ? saveZakat({ id, date, ...fields }) : () => "hijriUnavailable", {
         text: t("zakat.saved"),
       })
     )
@@ -78,7 +78,7 @@ export function ZakatSheet({ due }: { due?: ZakatDue }): ReactElement {
   });
 
   return (
-    <Sheet title={t(due ? "zakat.edit" : "zakat.add")} dirty={formState.isDirty}>
+    <FormSheet title={t(due ? "zakat.edit" : "zakat.add")} dirty={formState.isDirty}>
       <CalendarChoice value={calendar.value} onChoose={calendar.onChange} />
       <DateField
         label={t("zakat.dueDate")}
@@ -118,9 +118,9 @@ export function ZakatSheet({ due }: { due?: ZakatDue }): ReactElement {
           look="danger"
           icon="trash-outline"
           label={t("common.delete")}
-          onPress={() => perform(deleteZakat(id), { text: t("zakat.deleted") }).then(close)}
+          onPress={() => submit(deleteZakat(id), { text: t("zakat.deleted") }).then(close)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
