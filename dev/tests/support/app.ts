@@ -36,6 +36,45 @@ export class App {
     return this.get(role, this.t(key)).click();
   }
 
+  /** Text that is spelled out in a test, so that it does not depend on the catalogues. */
+  literal(english: string, arabic: string): string {
+    return this.words.language === "en" ? english : arabic;
+  }
+
+  /** A control whose name says what it acts on, such as "Made up one: Asr". */
+  named(action: TextKey, name: string, role: Role = "button"): Locator {
+    return this.get(role, this.t("common.named", { action: this.t(action), name }));
+  }
+
+  /** A row, tile or field whose name goes on with its value or its caption. */
+  row(start: string, within?: Locator): Locator {
+    const escaped = start.replace(/[$()*+.?[\\\]^{|}]/g, "\\$&");
+    return this.get("button", new RegExp(`^${escaped}([:,،] |$)`), within);
+  }
+
+  title(key: TextKey): Locator {
+    return this.get("heading", this.t(key)).and(this.page.locator("h1"));
+  }
+
+  /** The sheet or the dialog on top. */
+  dialog(title?: TextKey): Locator {
+    return this.get("dialog", title && this.t(title));
+  }
+
+  get message(): Locator {
+    return this.get("status");
+  }
+
+  field(label: TextKey): Locator {
+    return this.page
+      .getByLabel(this.t(label), { exact: true })
+      .and(this.page.locator(":is(input, textarea):not([inert] *)"));
+  }
+
+  tab(name: "index" | "fasts" | "prayers" | "supplications" | "more"): Promise<void> {
+    return this.press(`tabs.${name}`, "tab");
+  }
+
   /** Moves to a wall-clock time in Riyadh, delivering what falls due on the way. */
   moveClock(time: string): Promise<void> {
     return this.page.evaluate((instant) => window.preview.moveClock(instant), `${time}+03:00`);
@@ -53,7 +92,7 @@ export class App {
   async launch(path = "/"): Promise<void> {
     if (this.page.url() !== "about:blank") await this.settle();
     await this.page.goto(path);
-    await this.page.locator("h1").first().waitFor();
+    await this.page.locator("h1:visible").first().waitFor();
   }
 
   /** A fresh install, left on the welcome screen. */
