@@ -1,6 +1,6 @@
-import { expect, type Locator } from "@playwright/test";
+import { expect } from "@playwright/test";
 
-import { findSupplication } from "@/lib/content/supplications";
+import { findSupplication, supplicationsOf } from "@/lib/content/supplications";
 
 import { test, type App } from "./support/app";
 import { receive, tapNotification } from "./support/phone";
@@ -16,14 +16,12 @@ const expectCount = (app: App, id: string, done: number, total: number) =>
     card(app, id).getByText(app.words.digits(`${done} / ${total}`), { exact: true }),
   ).toBeVisible();
 
-/** The list mounts only the cards in view. */
-async function scrollTo(target: Locator) {
-  const { mouse } = target.page();
-  await mouse.move(195, 400);
-  await expect(async () => {
-    if ((await target.count()) === 0) await mouse.wheel(0, 700);
-    await expect(target).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0], timeout: 30_000 });
+/** The list mounts only the cards near the view, so it is walked one card at a time. */
+async function scrollTo(app: App, id: string, from = "morning-ayat-al-kursi") {
+  const ids = supplicationsOf("morning").map((item) => item.id);
+  for (const passed of ids.slice(ids.indexOf(from), ids.indexOf(id) + 1)) {
+    await card(app, passed).evaluate((element) => element.scrollIntoView({ block: "end" }));
+  }
 }
 
 test.beforeEach(async ({ app }) => {
@@ -32,7 +30,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test("four taps on a target of three count three, until midnight", async ({ app }) => {
-  await scrollTo(card(app, "morning-al-ikhlas"));
+  await scrollTo(app, "morning-al-ikhlas");
   await tapQuickly(heading(app, "morning-al-ikhlas"), 4);
   await expectCount(app, "morning-al-ikhlas", 3, 3);
   await expect(heading(app, "morning-al-ikhlas")).not.toBeInViewport();
@@ -42,7 +40,8 @@ test("four taps on a target of three count three, until midnight", async ({ app 
   await app.named("supplications.takeBack", titleOf(app, "morning-al-ikhlas")).click();
   await expectCount(app, "morning-al-ikhlas", 2, 3);
   await app.moveClock("2027-01-08T07:00");
-  await scrollTo(card(app, "morning-al-ikhlas"));
+  await expect(heading(app, "morning-ayat-al-kursi")).toBeInViewport();
+  await scrollTo(app, "morning-al-ikhlas");
   await expectCount(app, "morning-al-ikhlas", 0, 3);
 });
 
@@ -53,7 +52,7 @@ test("the list stands still while tapping goes on, and no tap is lost", async ({
   await expect(first).not.toBeInViewport();
   await expectCount(app, "morning-al-ikhlas", 0, 3);
 
-  await scrollTo(card(app, "morning-tasbih"));
+  await scrollTo(app, "morning-tasbih", "morning-al-ikhlas");
   await tapQuickly(heading(app, "morning-tasbih"), 20);
   await expectCount(app, "morning-tasbih", 20, 100);
 });
@@ -62,7 +61,7 @@ test("the evening opens at its hour, from the top, with counts of its own", asyn
   await heading(app, "morning-ayat-al-kursi").click();
   await expect(app.text(app.words.digits("1 / 25"))).toBeVisible();
   await expect(heading(app, "morning-ayat-al-kursi")).not.toBeInViewport();
-  await scrollTo(card(app, "morning-dominion"));
+  await scrollTo(app, "morning-dominion", "morning-al-ikhlas");
 
   await app.moveClock("2027-01-07T17:30");
   await expect(app.text(app.words.digits("0 / 23"))).toBeVisible();
@@ -83,7 +82,7 @@ test("a reminder opens its own set, whatever the hour", async ({ app }) => {
 
 test("a disputed item shows every grader, and a setting hides it", async ({ app }) => {
   const disputed = card(app, "morning-allah-is-enough");
-  await scrollTo(disputed);
+  await scrollTo(app, "morning-allah-is-enough");
   await hadithChip(app, "disputed", disputed).click();
   await expect(
     app.get("heading", app.literal("Sunan Abi Dawud 5081", "سنن أبي داود ٥٠٨١")),
