@@ -27,6 +27,7 @@ test("search finds an article, whose evidence opens the narration", async ({ app
   await expect(app.get("heading", app.t("hadith.gradings"))).toBeVisible();
 
   await app.press("common.back");
+  await expect(app.get("heading", title)).toBeVisible();
   await app.press("common.back");
   await expect(search).toHaveValue(query);
 });

@@ -71,8 +71,11 @@ export class App {
       .and(this.page.locator(":is(input, textarea):not([inert] *)"));
   }
 
-  tab(name: "index" | "fasts" | "prayers" | "supplications" | "more"): Promise<void> {
-    return this.press(`tabs.${name}`, "tab");
+  /** It waits for the tab, since the one before may have a button of the same name. */
+  async tab(name: "index" | "fasts" | "prayers" | "supplications" | "more"): Promise<void> {
+    const tab = this.get("tab", this.t(`tabs.${name}`));
+    await tab.click();
+    await expect(tab).toHaveAttribute("aria-selected", "true");
   }
 
   /** Moves to a wall-clock time in Riyadh, delivering what falls due on the way. */
