@@ -35,7 +35,8 @@ const styles = {
   note: { font: "PlexRegular", size: 14, line: 20, arabicLine: 23 },
   label: { font: "PlexMedium", size: 13, line: 18, arabicLine: 21 },
   caption: { font: "PlexRegular", size: 12, line: 17, arabicLine: 19 },
-  sacred: { font: "Amiri", size: 22, line: 46, arabicLine: 46 },
+  // A phone cuts off what leaves the first or last line, and stacked vowel marks need this much.
+  sacred: { font: "Amiri", size: 22, line: 53, arabicLine: 53 },
 } satisfies Record<string, TypeStyle>;
 
 export type TextVariant = keyof typeof styles;

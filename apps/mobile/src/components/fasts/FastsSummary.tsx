@@ -7,11 +7,13 @@ import { Column, Row } from "@/components/kit/Stack";
 import { Text } from "@/components/kit/Text";
 import { useWording } from "@/lib/i18n/useWording";
 import type { Outlook } from "@/lib/rules/fasts/overview";
+import { useTheme } from "@/theme/useTheme";
 
 type FastsSummaryProps = { pending: number; total: number; outlook: Outlook | null };
 
 export function FastsSummary({ pending, total, outlook }: FastsSummaryProps): ReactElement {
   const { t, number } = useWording();
+  const { cramped } = useTheme();
 
   function verdictOn({ openDays, chosenDays }: Outlook): string {
     if (openDays < pending) return t("fasts.outlook.tooFew", { count: openDays });
@@ -38,7 +40,7 @@ export function FastsSummary({ pending, total, outlook }: FastsSummaryProps): Re
       {pending > 0 && outlook && (
         <Card look="well">
           <Row gap="md">
-            <Icon name="moon-outline" color="goldInk" />
+            {!cramped && <Icon name="moon-outline" color="goldInk" />}
             <Column fill>
               <Text variant="action">
                 {t("fasts.outlook.until", { count: outlook.daysUntilRamadan })}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ColorName } from "@/theme/colors";
 import { corner, space } from "@/theme/scales";
-import { themedStyles } from "@/theme/useTheme";
+import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -15,6 +15,8 @@ const INK = {
   plain: "brand",
   danger: "alert",
 } satisfies Record<string, ColorName>;
+
+const ONE_CRAMPED_LINE = 13;
 
 type ButtonProps = {
   label: string;
@@ -37,6 +39,8 @@ export function Button({
   ...rest
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  // A label that wraps would strand the icon at the edge. A plain button has no other mark.
+  const wordsOnly = useTheme().cramped && look !== "plain" && label.length > ONE_CRAMPED_LINE;
   return (
     <Touch
       {...rest}
@@ -44,7 +48,7 @@ export function Button({
       style={[styles.button, styles[look], grow && styles.grow]}
       pressedStyle={look === "solid" ? styles.solidDown : undefined}
     >
-      {icon && <Icon name={icon} size={19} color={INK[look]} />}
+      {icon && !wordsOnly && <Icon name={icon} size={19} color={INK[look]} />}
       <Text variant="action" color={INK[look]} centered>
         {label}
       </Text>

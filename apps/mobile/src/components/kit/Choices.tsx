@@ -5,7 +5,7 @@ import { corner, space } from "@/theme/scales";
 import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { Icon } from "./Icon";
-import { Column } from "./Stack";
+import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
@@ -27,21 +27,33 @@ export function Segmented<Value extends string | number>({
   const styles = useStyles();
   const { cramped } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
+    <Row
+      wrap
+      gap={cramped ? "xs" : "none"}
+      align="stretch"
+      role="radiogroup"
+      aria-label={label}
+      style={!cramped && styles.segments}
+    >
       {options.map((option) => (
         <Touch
           key={option}
           role="radio"
           aria-checked={option === value}
+          aria-label={nameOf(option)}
           onPress={() => onChoose(option)}
-          style={[styles.segment, !cramped && styles.even, option === value && styles.chosen]}
+          style={[
+            styles.segment,
+            cramped ? styles.apart : styles.even,
+            option === value && styles.chosen,
+          ]}
         >
           <Text variant="action" color={option === value ? "onBrand" : "ink"} centered>
             {nameOf(option)}
           </Text>
         </Touch>
       ))}
-    </View>
+    </Row>
   );
 }
 
@@ -60,7 +72,7 @@ export function Chips<Value extends string | number>({
       <Text variant="label" color="inkSoft">
         {label}
       </Text>
-      <View role={several ? "group" : "radiogroup"} aria-label={label} style={styles.chips}>
+      <Row wrap role={several ? "group" : "radiogroup"} aria-label={label} style={styles.chips}>
         {options.map((option) => {
           const chosen = several ? value.includes(option) : option === value;
           return (
@@ -81,7 +93,7 @@ export function Chips<Value extends string | number>({
             </Touch>
           );
         })}
-      </View>
+      </Row>
     </Column>
   );
 }
@@ -92,8 +104,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.rule,
     borderRadius: corner.tile,
     borderWidth: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
     padding: 2,
   },
   segment: {
@@ -104,7 +114,9 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   even: { flexBasis: 0, paddingHorizontal: space.xs },
-  chips: { columnGap: space.sm, flexDirection: "row", flexWrap: "wrap" },
+  // Segments that may wrap each get an edge of their own.
+  apart: { backgroundColor: colors.well, borderColor: colors.edge, borderWidth: 1 },
+  chips: { rowGap: 0 },
   chipTarget: { maxWidth: "100%", paddingVertical: space.xs },
   chip: {
     alignItems: "center",

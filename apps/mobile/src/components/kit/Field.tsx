@@ -36,20 +36,30 @@ function Field({ label, hint, error, children }: Labelled & { children: ReactNod
 
 export type TextFieldProps = Labelled & TextInputProps & { ref?: Ref<TextInputInstance> };
 
-export function TextField({ label, hint, error, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  placeholder,
+  ...input
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, fontScale, scheme } = useTheme();
+  const { colors, cramped, fontScale, scheme } = useTheme();
   const { rightToLeft } = useWording();
   const [focused, setFocused] = useState(false);
+  // A placeholder cannot wrap, so in large text it is written under the field.
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint ?? (cramped ? placeholder : undefined)} error={error}>
       <TextInput
         {...input}
         aria-label={label}
+        accessibilityHint={error ?? hint}
+        {...{ "aria-invalid": Boolean(error) }}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_TEXT_SCALE / fontScale}
         onBlur={() => setFocused(false)}
         onFocus={() => setFocused(true)}
+        placeholder={cramped ? undefined : placeholder}
         placeholderTextColor={colors.inkSoft}
         selectionColor={colors.edge}
         style={[

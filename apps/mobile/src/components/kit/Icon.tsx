@@ -1,9 +1,10 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { PixelRatio, StyleSheet } from "react-native";
 
 import { useWording } from "@/lib/i18n/useWording";
 import type { ColorName } from "@/theme/colors";
+import { MAX_TEXT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 export const ICON_FONT = Ionicons.font;
@@ -12,16 +13,20 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 /** Icons that point along the line of reading. */
 const DIRECTIONAL = /^(chevron|arrow)-(back|forward|undo)/;
 
+/** An icon grows by this share of what text does. */
+const GROWTH = 0.25;
+
 type IconProps = { name: IconName; color?: ColorName; size?: number };
 
 export function Icon({ name, color = "brand", size = 22 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { rightToLeft } = useWording();
+  const textScale = Math.min(MAX_TEXT_SCALE, fontScale * PixelRatio.getFontScale());
   return (
     <Ionicons
       aria-hidden
       name={name}
-      size={size}
+      size={Math.round(size * (1 + GROWTH * (textScale - 1)))}
       color={colors[color]}
       style={rightToLeft && DIRECTIONAL.test(name) && styles.mirrored}
     />

@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from "react";
 import type { ColorName } from "@/theme/colors";
 import { useTheme } from "@/theme/useTheme";
 
+import { Announcement } from "./Announcement";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { MaxScaleContext, Text } from "./Text";
 
 const INK = { brand: "brand", gold: "goldInk", alert: "alert" } satisfies Record<string, ColorName>;
 
@@ -27,7 +28,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { cramped } = useTheme();
-  return (
+  const card = (
     <Card look={look} role={look === "alert" ? "alert" : undefined}>
       <Row gap="md" align="flex-start">
         {!cramped && <Icon name={icon} color={INK[look]} />}
@@ -40,7 +41,19 @@ export function Notice({
           ) : null}
         </Column>
       </Row>
-      {children ? <Row wrap>{children}</Row> : null}
+      {children ? (
+        <Row wrap justify="center">
+          {children}
+        </Row>
+      ) : null}
     </Card>
+  );
+  if (look !== "alert") return card;
+  // An alert may be pinned above a screen.
+  return (
+    <MaxScaleContext value={1.5}>
+      {card}
+      <Announcement text={title} />
+    </MaxScaleContext>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { useWording } from "@/lib/i18n/useWording";
 import { corner } from "@/theme/scales";
-import { themedStyles } from "@/theme/useTheme";
+import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
@@ -38,11 +38,16 @@ type ProgressProps = {
 export function Progress({ label, done, total, named }: ProgressProps): ReactElement {
   const { t } = useWording();
   const styles = useStyles();
+  const { cramped } = useTheme();
   const bar = <ProgressBar label={label} share={done / total} />;
   return (
     <Column gap="xs">
       <Row gap="md" wrap justify="space-between" style={styles.line}>
-        {named && <Text variant="action">{label}</Text>}
+        {named && (
+          <Text variant="action" style={cramped && styles.ownLine}>
+            {label}
+          </Text>
+        )}
         <Text variant="action" color="brand">
           {t("common.outOf", { done, total })}
         </Text>
@@ -55,6 +60,7 @@ export function Progress({ label, done, total, named }: ProgressProps): ReactEle
 
 const useStyles = themedStyles((colors) => ({
   line: { rowGap: 2 },
+  ownLine: { width: "100%" },
   track: {
     backgroundColor: colors.rule,
     borderRadius: corner.pill,

@@ -1,17 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWording } from "@/lib/i18n/useWording";
 import { MAX_CONTENT_WIDTH, space } from "@/theme/scales";
-import { themedStyles } from "@/theme/useTheme";
+import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { IconButton } from "./Button";
 import { Rise } from "./Rise";
 import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { MaxScaleContext, Text } from "./Text";
 
 type ScreenProps = {
   title: string;
@@ -34,10 +34,13 @@ function Frame({ pushed, actions, footer, children }: Omit<ScreenProps, "title">
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
+  // A browser's Tab key would otherwise wander through the tabs that lie behind this one.
+  const inert = !useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
         role="main"
+        {...{ inert }}
         style={[styles.column, { marginTop: top, marginBottom: pushed ? bottom : 0 }]}
       >
         {pushed && (
@@ -47,7 +50,11 @@ function Frame({ pushed, actions, footer, children }: Omit<ScreenProps, "title">
           </Row>
         )}
         <Rise style={styles.column}>{children}</Rise>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <MaxScaleContext value={1.3}>{footer}</MaxScaleContext>
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -55,11 +62,17 @@ function Frame({ pushed, actions, footer, children }: Omit<ScreenProps, "title">
 
 function Head({ title, subtitle, pushed, actions, children }: ScreenProps): ReactElement {
   const styles = useStyles();
+  const sharesLine = useTheme().cramped && !pushed && actions;
   return (
     <Column gap="md" style={!pushed && styles.top}>
       <Column style={styles.titles}>
         <Row wrap justify="space-between">
-          <Text role="heading" aria-level={1} variant="title">
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="title"
+            maxScale={sharesLine ? 1.15 : undefined}
+          >
             {title}
           </Text>
           {!pushed && <Row>{actions}</Row>}

@@ -28,28 +28,32 @@ function RowText({
 }: Labelled & { children?: ReactNode }): ReactElement {
   const { cramped } = useTheme();
   const styles = useStyles();
+  const note = caption ? (
+    <Text variant="note" color="inkSoft">
+      {caption}
+    </Text>
+  ) : null;
   return (
-    <Row gap="md">
-      {icon && !cramped && <Icon name={icon} color={danger ? "alert" : "brand"} />}
-      <Column fill>
-        <Row wrap justify="space-between" style={styles.line}>
-          <Text variant="strong" color={danger ? "alert" : "ink"}>
-            {label}
-          </Text>
-          {value ? (
-            <Text variant="note" color="inkSoft">
-              {value}
+    <>
+      <Row gap={cramped ? "xs" : "md"}>
+        {icon && !cramped && <Icon name={icon} color={danger ? "alert" : "brand"} />}
+        <Column fill>
+          <Row wrap justify="space-between" style={styles.line}>
+            <Text variant="strong" color={danger ? "alert" : "ink"}>
+              {label}
             </Text>
-          ) : null}
-        </Row>
-        {caption ? (
-          <Text variant="note" color="inkSoft">
-            {caption}
-          </Text>
-        ) : null}
-      </Column>
-      {children}
-    </Row>
+            {value ? (
+              <Text variant="note" color="inkSoft">
+                {value}
+              </Text>
+            ) : null}
+          </Row>
+          {!cramped && note}
+        </Column>
+        {children}
+      </Row>
+      {cramped && note}
+    </>
   );
 }
 
@@ -95,7 +99,9 @@ export function PlainRow({ children, ...text }: Labelled & { children?: ReactNod
   const styles = useStyles();
   return (
     <Column gap="sm" justify="center" style={styles.row}>
-      <RowText {...text} />
+      <View>
+        <RowText {...text} />
+      </View>
       {children}
     </Column>
   );

@@ -2,7 +2,7 @@ import NativeSlider, {
   type SliderProps as NativeSliderProps,
 } from "@react-native-community/slider";
 import type { ReactElement } from "react";
-import { I18nManager, StyleSheet } from "react-native";
+import { I18nManager, StyleSheet, View } from "react-native";
 
 import { TOUCH_TARGET } from "@/theme/scales";
 import { useTheme } from "@/theme/useTheme";
@@ -30,26 +30,62 @@ export function Slider({
   const { colors } = useTheme();
   // The library follows I18nManager, which lags behind a live change of language.
   const { isRTL } = I18nManager.getConstants();
+  const { value, step, onSlidingComplete } = rest;
+  const forward = rightToLeft ? -1 : 1;
+  const arrows: Record<string, number> = {
+    ArrowUp: 1,
+    ArrowDown: -1,
+    ArrowRight: forward,
+    ArrowLeft: -forward,
+  };
+
+  function nudge(sign: number): void {
+    const moved = value + sign * (step ?? (max - min) / 10);
+    onSlidingComplete?.(Math.min(max, Math.max(min, moved)));
+  }
+
+  // The library's slider takes no ARIA props on a phone and no keys in a browser, and never
+  // completes a change made by a screen reader. This view is the control for all but a finger.
   return (
-    <Directed rightToLeft={isRTL} style={styles.place}>
-      <NativeSlider
-        {...rest}
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(((rest.value - min) / (max - min)) * 100) || 0}
-        aria-valuetext={valueText}
-        inverted={isRTL !== rightToLeft}
-        maximumTrackTintColor={colors.edge}
-        maximumValue={max}
-        minimumTrackTintColor={colors.brand}
-        minimumValue={min}
-        style={styles.slider}
-        tapToSeek
-        thumbTintColor={colors.brand}
-      />
-    </Directed>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(((value - min) / (max - min)) * 100) || 0}
+      aria-valuetext={valueText}
+      tabIndex={0}
+      onAccessibilityAction={({ nativeEvent }) =>
+        nudge(nativeEvent.actionName === "increment" ? 1 : -1)
+      }
+      onKeyDown={(event) => {
+        const sign = arrows[event.nativeEvent.key];
+        if (!sign) return;
+        event.preventDefault();
+        nudge(sign);
+      }}
+      style={styles.place}
+    >
+      <Directed aria-hidden rightToLeft={isRTL}>
+        <NativeSlider
+          {...rest}
+          inverted={isRTL !== rightToLeft}
+          maximumTrackTintColor={colors.edge}
+          maximumValue={max}
+          minimumTrackTintColor={colors.brand}
+          minimumValue={min}
+          style={styles.slider}
+          tapToSeek
+          thumbTintColor={colors.brand}
+        />
+      </Directed>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ place: { flexGrow: 1 }, slider: { height: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  place: { flexGrow: 1, flexShrink: 1 },
+  slider: { height: TOUCH_TARGET },
+});

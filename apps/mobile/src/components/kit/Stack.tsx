@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { createContext, type ReactElement } from "react";
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 import { space, type Space } from "@/theme/scales";
 
@@ -11,6 +11,12 @@ type StackProps = ViewProps & {
   fill?: boolean;
 };
 
+/**
+ * On a phone, the name of the group that a control stands in. VoiceOver never reads a group's own
+ * label, and TalkBack may read it in place of the text inside, so each control says it instead.
+ */
+export const GroupNameContext = createContext<string | null>(null);
+
 export function Column({
   gap = "none",
   align,
@@ -19,9 +25,12 @@ export function Column({
   style,
   ...rest
 }: StackProps): ReactElement {
-  return (
+  const isGroup = rest.role === "group" || rest.role === "radiogroup";
+  const handedDown = isGroup && Platform.OS !== "web" && rest["aria-label"];
+  const view = (
     <View
       {...rest}
+      aria-label={handedDown ? undefined : rest["aria-label"]}
       style={[
         { gap: space[gap], alignItems: align, justifyContent: justify },
         fill && styles.fill,
@@ -29,6 +38,7 @@ export function Column({
       ]}
     />
   );
+  return handedDown ? <GroupNameContext value={handedDown}>{view}</GroupNameContext> : view;
 }
 
 export function Row({

@@ -1,5 +1,9 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { createContext, use, type ReactElement, type Ref } from "react";
+import {
+  Text as NativeText,
+  type HostInstance,
+  type TextProps as NativeTextProps,
+} from "react-native";
 
 import { useWording } from "@/lib/i18n/useWording";
 import type { Language } from "@/lib/rules/records";
@@ -7,7 +11,10 @@ import type { ColorName } from "@/theme/colors";
 import { MAX_TEXT_SCALE, TYPE_STYLES, type TextVariant } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
+import { Announcement } from "./Announcement";
+
 type TextProps = NativeTextProps & {
+  ref?: Ref<HostInstance>;
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
@@ -16,6 +23,9 @@ type TextProps = NativeTextProps & {
   /** For text in a cell of fixed width, such as a calendar's. */
   maxScale?: number;
 };
+
+/** Lowered around text that stays on screen, which would leave no room for what scrolls. */
+export const MaxScaleContext = createContext(MAX_TEXT_SCALE);
 
 export function Text({
   variant = "body",
@@ -30,11 +40,11 @@ export function Text({
   const wording = useWording();
   const lang = language ?? (variant === "sacred" ? "ar" : wording.language);
   const type = TYPE_STYLES[variant];
-  const limit = maxScale ?? type.maxScale ?? MAX_TEXT_SCALE;
+  const limit = Math.min(maxScale ?? Infinity, type.maxScale ?? Infinity, use(MaxScaleContext));
   const scale = Math.min(fontScale, limit);
   const direction = lang === "ar" ? "rtl" : "ltr";
 
-  return (
+  const text = (
     <NativeText
       maxFontSizeMultiplier={limit / scale}
       {...(lang !== wording.language && { lang, accessibilityLanguage: lang })}
@@ -51,9 +61,19 @@ export function Text({
           flexShrink: 1,
           minWidth: 0,
           maxWidth: "100%",
+          // Android then draws a vowel mark that rises above the first line.
+          overflow: "visible",
         },
         style,
       ]}
     />
+  );
+  const live = rest.role === "alert" || rest["aria-live"];
+  if (!live || typeof rest.children !== "string") return text;
+  return (
+    <>
+      {text}
+      <Announcement text={rest.children} />
+    </>
   );
 }

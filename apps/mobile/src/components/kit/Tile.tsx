@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { useWording } from "@/lib/i18n/useWording";
 import { corner, space } from "@/theme/scales";
+import { TYPE_STYLES } from "@/theme/typography";
 import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { Card } from "./Card";
@@ -9,6 +10,11 @@ import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
+
+/** What the page, the tray and two tiles take from the screen's width. */
+const MARGINS = 110;
+/** The average width of a figure's digits and separators. */
+const DIGIT_WIDTH = 0.57 * TYPE_STYLES.hero.size;
 
 export function TileTray({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -32,9 +38,11 @@ type TileProps = {
 
 export function Tile({ icon, label, value, caption, gold, onPress }: TileProps): ReactElement {
   const styles = useStyles();
-  const { cramped } = useTheme();
+  const { cramped, width } = useTheme();
   const { t, list, number } = useWording();
   const text = typeof value === "number" ? number(value) : value;
+  // A long figure is set smaller rather than broken over two lines.
+  const fit = (width - MARGINS) / 2 / (text.length * DIGIT_WIDTH);
   return (
     <Touch
       aria-label={t("common.named", {
@@ -51,7 +59,13 @@ export function Tile({ icon, label, value, caption, gold, onPress }: TileProps):
         </Text>
       </Row>
       <Column>
-        <Text variant={typeof value === "number" ? "hero" : "heading"}>{text}</Text>
+        {typeof value === "number" ? (
+          <Text variant="hero" maxScale={cramped ? undefined : fit}>
+            {text}
+          </Text>
+        ) : (
+          <Text variant="heading">{text}</Text>
+        )}
         {caption ? (
           <Text variant="caption" color="inkSoft">
             {caption}

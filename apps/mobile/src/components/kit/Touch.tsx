@@ -1,13 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import { use, useRef, type ReactElement, type ReactNode } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type ViewInstance,
   type ViewStyle,
 } from "react-native";
 
 import { TOUCH_TARGET } from "@/theme/scales";
+
+import { NoteFocusContext } from "./focus";
+import { GroupNameContext } from "./Stack";
 
 type TouchProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
   onPress(): void;
@@ -19,18 +23,36 @@ type TouchProps = Omit<PressableProps, "style" | "children" | "onPress"> & {
 /** Everything that can be pressed is built on this, for its role, size and pressed look. */
 export function Touch({
   role = "button",
+  "aria-label": label,
   onPress,
   disabled,
   style,
   pressedStyle,
   ...rest
 }: TouchProps): ReactElement {
+  const view = useRef<ViewInstance>(null);
+  const noteFocus = use(NoteFocusContext);
+  const group = use(GroupNameContext);
+
+  function press(): void {
+    noteFocus(view.current);
+    onPress();
+  }
+
   return (
     <Pressable
       {...rest}
+      ref={view}
       role={role}
+      aria-label={group && label && !label.includes(group) ? `${group}: ${label}` : label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
+      onKeyDown={(event) => {
+        // In a browser, Pressable answers to Space only on a button.
+        if (role === "button" || disabled || event.nativeEvent.key !== " ") return;
+        event.preventDefault();
+        if (!event.nativeEvent.repeat) press();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -46,6 +68,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
     justifyContent: "center",
+    // The focus ring is drawn inside, where a list's edge cannot cut it off.
+    outlineOffset: -2,
     userSelect: "none",
   },
   pressed: { opacity: 0.65 },

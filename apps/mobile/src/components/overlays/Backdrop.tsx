@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
+import { use, useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from "react";
 import {
   BackHandler,
   KeyboardAvoidingView,
@@ -11,6 +11,8 @@ import {
 
 import { themedStyles } from "@/theme/useTheme";
 
+import { OnTopContext } from "./Plane";
+
 type BackdropProps = { label: string; onDismiss(): void; children: ReactNode };
 
 /** What sheets and dialogs share: the scrim, the focus, and every way of backing out. */
@@ -19,15 +21,25 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactEl
   const view = useRef<ViewInstance>(null);
   const dismiss = useEffectEvent(onDismiss);
 
+  const onTop = use(OnTopContext);
+
+  // This does nothing on a phone, where the title takes the focus.
+  useEffect(() => view.current?.focus(), []);
+
   useEffect(() => {
-    view.current?.focus();
-    if (Platform.OS !== "android") return;
+    if (!onTop) return;
+    if (Platform.OS === "web") {
+      // The page hears the key even when the control that had the focus has gone.
+      const onKey = ({ key }: KeyboardEvent): void => void (key === "Escape" && dismiss());
+      document.addEventListener("keyup", onKey);
+      return () => document.removeEventListener("keyup", onKey);
+    }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       dismiss();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [onTop]);
 
   return (
     <View
@@ -35,11 +47,18 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactEl
       role="dialog"
       aria-label={label}
       tabIndex={-1}
+      // Flattened, it would not be the parent that VoiceOver's escape gesture reaches.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
-      onKeyDown={({ nativeEvent }) => nativeEvent.key === "Escape" && onDismiss()}
       style={styles.scrim}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.front}>
         <View style={styles.front}>{children}</View>
       </KeyboardAvoidingView>

@@ -9,6 +9,7 @@ import { themedStyles } from "@/theme/useTheme";
 
 import { Backdrop } from "./Backdrop";
 import { useClose } from "./overlay-store";
+import { OverlayTitle } from "./OverlayTitle";
 
 type DialogProps = {
   title: string;
@@ -27,9 +28,7 @@ export function Dialog({ title, text, locked, children }: DialogProps): ReactEle
         <ScrollView keyboardShouldPersistTaps="handled">
           <View style={styles.content}>
             <Column gap="xs">
-              <Text role="heading" aria-level={2} variant="headline">
-                {title}
-              </Text>
+              <OverlayTitle>{title}</OverlayTitle>
               {text ? <Text color="inkSoft">{text}</Text> : null}
             </Column>
             {children}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { Platform, Text as NativeText, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -12,68 +12,76 @@ import { useWording } from "@/lib/i18n/useWording";
 import { corner, MAX_CONTENT_WIDTH, shadow, space } from "@/theme/scales";
 import { themedStyles, useTheme } from "@/theme/useTheme";
 
-import { useOverlays } from "./overlay-store";
+import { timeToRead } from "./message-time";
+import { useOverlays, type Message } from "./overlay-store";
 
-const SHORT_MS = 4000;
-const LONG_MS = 10_000;
-
-/** The latest message, with its Undo. */
-export function MessageBar({ atTop }: { atTop: boolean }): ReactElement {
+function Bar({ message }: { message: Message }): ReactElement {
   const styles = useStyles();
-  const { cramped } = useTheme();
+  const stacked = useTheme().cramped && message.undo !== undefined;
   const { t } = useWording();
-  const insets = useSafeAreaInsets();
-  const { state, say } = useOverlays();
-  const { message, announcement, bottomBars } = useStore(state);
+  const { say } = useOverlays();
+  const [focused, setFocused] = useState<Message | null>(null);
 
   useEffect(() => {
-    if (!message) return;
-    const timer = setTimeout(
-      () => say(null),
-      message.undo || message.problem || message.detail ? LONG_MS : SHORT_MS,
+    if (focused === message) return;
+    const timer = timeToRead(message).then((time) =>
+      time === null ? undefined : setTimeout(() => say(null), time),
     );
-    return () => clearTimeout(timer);
-  }, [message, say]);
+    return () => void timer.then(clearTimeout);
+  }, [message, focused, say]);
 
   function undo(): void {
     say(null);
-    message?.undo?.();
+    message.undo?.();
   }
 
+  return (
+    <Rise style={[styles.bar, message.problem && styles.problem, stacked && styles.stacked]}>
+      <Column fill={!stacked} justify="center" style={styles.text}>
+        <Text variant="action" color="canvas">
+          {message.text}
+        </Text>
+        {message.detail ? (
+          <Text variant="note" color="canvas">
+            {message.detail}
+          </Text>
+        ) : null}
+      </Column>
+      <Row
+        gap="none"
+        justify="flex-end"
+        onFocus={() => setFocused(message)}
+        onBlur={() => setFocused(null)}
+      >
+        {message.undo && (
+          <Touch onPress={undo} style={styles.undo}>
+            <Text variant="heading" color="canvas">
+              {t("common.undo")}
+            </Text>
+          </Touch>
+        )}
+        <IconButton
+          icon="close"
+          color="canvas"
+          label={t("common.dismiss")}
+          onPress={() => say(null)}
+        />
+      </Row>
+    </Rise>
+  );
+}
+
+/** The latest message, with its Undo. It stays for as long as it has the keyboard's focus. */
+export function MessageBar({ atTop }: { atTop: boolean }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, announcement, bottomBars } = useStore(useOverlays().state);
   return (
     <View
       role="status"
       style={[styles.place, atTop ? { top: insets.top } : { bottom: bottomBars || insets.bottom }]}
     >
-      {message && (
-        <Rise style={[styles.bar, message.problem && styles.problem, cramped && styles.stacked]}>
-          <Column fill={!cramped} justify="center" style={styles.text}>
-            <Text variant="action" color="canvas">
-              {message.text}
-            </Text>
-            {message.detail ? (
-              <Text variant="note" color="canvas">
-                {message.detail}
-              </Text>
-            ) : null}
-          </Column>
-          <Row gap="none" justify="flex-end">
-            {message.undo && (
-              <Touch onPress={undo} style={styles.undo}>
-                <Text variant="heading" color="canvas">
-                  {t("common.undo")}
-                </Text>
-              </Touch>
-            )}
-            <IconButton
-              icon="close"
-              color="canvas"
-              label={t("common.dismiss")}
-              onPress={() => say(null)}
-            />
-          </Row>
-        </Rise>
-      )}
+      {message && <Bar message={message} />}
       {/* A browser has no call for announcing, and reads what appears in a status region. */}
       {Platform.OS === "web" && <NativeText style={styles.unseen}>{announcement}</NativeText>}
     </View>
@@ -98,7 +106,7 @@ const useStyles = themedStyles((colors) => ({
     width: "100%",
   },
   problem: { backgroundColor: colors.alert },
-  stacked: { flexDirection: "column" },
+  stacked: { flexDirection: "column", paddingEnd: space.xs, paddingVertical: space.xs },
   text: { paddingEnd: space.xs, paddingStart: space.lg, paddingVertical: space.sm },
   undo: { paddingHorizontal: space.sm },
   unseen: { height: 1, opacity: 0, overflow: "hidden", position: "absolute", width: 1 },

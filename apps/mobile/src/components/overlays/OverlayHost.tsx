@@ -1,25 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { Rise } from "@/components/kit/Rise";
 
 import { MessageBar } from "./MessageBar";
 import { CloseContext, createOverlays, OverlaysContext } from "./overlay-store";
-
-/** What lies under a sheet or a dialog is out of reach of touch, keyboard and screen reader. */
-function Plane({ active, children }: { active: boolean; children: ReactNode }): ReactElement {
-  return (
-    <View
-      collapsable={false}
-      aria-hidden={!active}
-      {...{ inert: !active }}
-      style={[StyleSheet.absoluteFill, !active && styles.untouchable]}
-    >
-      {children}
-    </View>
-  );
-}
+import { Plane } from "./Plane";
 
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlays] = useState(createOverlays);
@@ -40,4 +27,4 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, untouchable: { pointerEvents: "none" } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -20,7 +20,7 @@ export function ProblemDialog({ where, ...heading }: ProblemDialogProps): ReactE
   return (
     <Dialog {...heading}>
       {where ? (
-        <Text variant="label" color="inkSoft" language="en">
+        <Text variant="label" color="inkSoft" language="en" maxScale={1.3}>
           {where}
         </Text>
       ) : null}

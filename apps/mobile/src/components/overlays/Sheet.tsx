@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { View, type ViewProps } from "react-native";
-import { Easing } from "react-native-reanimated";
+import { Easing, useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/kit/Button";
@@ -14,6 +14,7 @@ import { themedStyles } from "@/theme/useTheme";
 
 import { Backdrop } from "./Backdrop";
 import { useClose } from "./overlay-store";
+import { OverlayTitle } from "./OverlayTitle";
 import { useDiscardQuestion } from "./useDiscardQuestion";
 
 const SLIDE = { duration: ENTER_MS, easing: Easing.bezier(...SETTLE_CURVE) };
@@ -45,6 +46,7 @@ export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProp
   const { top, bottom } = useSafeAreaInsets();
   const close = useClose();
   const mayDiscard = useDiscardQuestion();
+  const still = useReducedMotion();
 
   async function dismiss(): Promise<void> {
     if (!dirty || (await mayDiscard())) close();
@@ -56,6 +58,8 @@ export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProp
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}
+        // Under Reduce Motion, an opening slide can leave the library believing that it is closed.
+        animateOnMount={!still}
         animationConfigs={SLIDE}
         backgroundComponent={Background}
         enableContentPanningGesture={!hasSlider}
@@ -68,9 +72,7 @@ export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProp
           <Column gap="lg" style={[styles.content, { paddingBottom: bottom + space.lg }]}>
             <Row>
               <Column fill>
-                <Text role="heading" aria-level={2} variant="headline">
-                  {title}
-                </Text>
+                <OverlayTitle>{title}</OverlayTitle>
                 {subtitle ? (
                   <Text variant="note" color="inkSoft">
                     {subtitle}

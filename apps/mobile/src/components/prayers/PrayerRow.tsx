@@ -7,7 +7,7 @@ import { Text } from "@/components/kit/Text";
 import { useWording } from "@/lib/i18n/useWording";
 import type { Prayer } from "@/lib/rules/records";
 import { space } from "@/theme/scales";
-import { themedStyles, useTheme } from "@/theme/useTheme";
+import { themedStyles } from "@/theme/useTheme";
 
 type PrayerRowProps = {
   prayer: Prayer;
@@ -18,7 +18,6 @@ type PrayerRowProps = {
 
 export function PrayerRow({ prayer, pending, onStep, onMakeUp }: PrayerRowProps): ReactElement {
   const styles = useStyles();
-  const { cramped } = useTheme();
   const { t, number } = useWording();
   const name = t(`prayers.names.${prayer}`);
   const action = t("prayers.madeUpOne");
@@ -33,7 +32,7 @@ export function PrayerRow({ prayer, pending, onStep, onMakeUp }: PrayerRowProps)
       </Column>
       <Stepper name={name} onStep={(step) => onStep(prayer, step)} />
       <Button
-        grow={cramped}
+        grow
         look="soft"
         label={action}
         spokenLabel={t("common.named", { action, name })}
@@ -48,10 +47,10 @@ const useStyles = themedStyles((colors) => ({
   row: {
     borderColor: colors.rule,
     borderTopWidth: 1,
-    justifyContent: "flex-end",
     paddingEnd: space.md,
     paddingStart: space.lg,
     paddingVertical: space.sm,
   },
-  count: { flexGrow: 1 },
+  // The count takes the spare room, so the button grows only on a line of its own.
+  count: { flexGrow: 1000 },
 }));

@@ -71,7 +71,9 @@ export function RemainingChart({ points }: { points: readonly Remaining[] }): Re
       <Row justify="space-between" align="flex-start">
         {[first, last].map(({ day, remaining }, index) => (
           <Column key={day} fill align={index === 0 ? "flex-start" : "flex-end"}>
-            <Text variant="heading">{number(remaining)}</Text>
+            <Text variant="heading" maxScale={1.7}>
+              {number(remaining)}
+            </Text>
             <Text variant="caption" color="inkSoft">
               {index === 0 ? date(day) : t("dates.today")}
             </Text>

@@ -5,6 +5,7 @@ import { Text } from "@/components/kit/Text";
 import type { QuranPassage } from "@/lib/content/types";
 import { useWording } from "@/lib/i18n/useWording";
 import { easternDigits } from "@/lib/i18n/wording";
+import { useTheme } from "@/theme/useTheme";
 
 type VersesProps = Pick<QuranPassage, "sura" | "suraName" | "firstVerse" | "verses"> & {
   opening?: string;
@@ -13,6 +14,8 @@ type VersesProps = Pick<QuranPassage, "sura" | "suraName" | "firstVerse" | "vers
 /** A passage of the Qur'an, each verse closed by its number, over its sura and verses. */
 export function Verses({ sura, suraName, firstVerse, verses, opening }: VersesProps): ReactElement {
   const { t, language } = useWording();
+  // A verse's number stays with its last word, unless a line may be too short for both.
+  const gap = useTheme().cramped ? " " : "\u00a0";
   const place = {
     name: suraName[language],
     sura,
@@ -28,7 +31,7 @@ export function Verses({ sura, suraName, firstVerse, verses, opening }: VersesPr
       ) : null}
       <Text variant="sacred" centered>
         {verses
-          .map((verse, index) => `${verse}\u00a0﴿${easternDigits(firstVerse + index)}﴾`)
+          .map((verse, index) => `${verse}${gap}﴿${easternDigits(firstVerse + index)}﴾`)
           .join(" ")}
       </Text>
       <Text variant="label" color="inkSoft" centered>

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Icon } from "@/components/kit/Icon";
 import { Text } from "@/components/kit/Text";
@@ -17,13 +17,20 @@ export const TABS = [
   { name: "more", icon: "grid" },
 ] as const;
 
+// On iOS, "tablist" and "tab" give no trait. VoiceOver takes buttons in a "tabbar" for tabs.
+const ROLES =
+  Platform.OS === "ios"
+    ? ({ bar: { accessibilityRole: "tabbar" }, tab: "button" } as const)
+    : ({ bar: { role: "tablist" }, tab: "tab" } as const);
+
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useWording();
 
   return (
     <View
-      role="tablist"
+      {...ROLES.bar}
+      collapsable={false}
       aria-label={t("tabs.label")}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
@@ -39,7 +46,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         return (
           <Touch
             key={name}
-            role="tab"
+            role={ROLES.tab}
             aria-selected={active}
             aria-label={t(`tabs.${name}`)}
             onPress={press}

@@ -22,7 +22,8 @@ export function SupplicationText({ supplication }: { supplication: Supplication 
       {language === "en" && (
         <>
           <Text variant="note" color="brand">
-            {transliteration}
+            {/* A line does not otherwise end at a hyphen that comes before the sign for ‘ayn. */}
+            {transliteration.replaceAll("-‘", "-\u200b‘")}
           </Text>
           <Text>{translation}</Text>
         </>

@@ -8,6 +8,7 @@ import { useWording } from "@/lib/i18n/useWording";
 import type { Wording } from "@/lib/i18n/wording";
 import { daysBetween, type Day } from "@/lib/rules/calendar/days";
 import type { DatedDue } from "@/lib/rules/zakat/dues";
+import { useTheme } from "@/theme/useTheme";
 
 /** The due date in its own calendar and in the other, and how far off it is. */
 export function describeDue(
@@ -57,23 +58,29 @@ export function ZakatCard({
     t(due.repeatYearly ? "zakat.yearly" : "zakat.once"),
     t(due.leadDays > 0 ? "zakat.lead" : "zakat.noLead", { count: due.leadDays }),
   ];
+  const { cramped } = useTheme();
+  const dates = (
+    <Column>
+      <Text variant="headline">{own}</Text>
+      <Text variant="note" color="inkSoft">
+        {other}
+      </Text>
+      {standing !== "paid" && (
+        <Text variant="note" color="inkSoft">
+          {list(terms)}
+        </Text>
+      )}
+    </Column>
+  );
 
   return (
     <Card look={standing === "overdue" ? "gold" : "paper"} role="group" aria-label={own}>
-      <Row align="flex-start">
+      <Row align={cramped ? "center" : "flex-start"}>
         <Column fill>
           <Text variant="label" color={standing === "overdue" ? "goldInk" : "brand"}>
             {status}
           </Text>
-          <Text variant="headline">{own}</Text>
-          <Text variant="note" color="inkSoft">
-            {other}
-          </Text>
-          {standing !== "paid" && (
-            <Text variant="note" color="inkSoft">
-              {list(terms)}
-            </Text>
-          )}
+          {!cramped && dates}
         </Column>
         {standing === "paid" && (
           <IconButton
@@ -90,6 +97,7 @@ export function ZakatCard({
           onPress={onEdit}
         />
       </Row>
+      {cramped && dates}
       {due.note ? (
         <Card look="well">
           <Text variant="note">{due.note}</Text>
