@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -34,13 +34,10 @@ function Frame({ pushed, actions, footer, children }: Omit<ScreenProps, "title">
   const styles = useStyles();
   const { t } = useWording();
   const { top, bottom } = useSafeAreaInsets();
-  // A browser's Tab key would otherwise wander through the tabs that lie behind this one.
-  const inert = !useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View
         role="main"
-        {...{ inert }}
         style={[styles.column, { marginTop: top, marginBottom: pushed ? bottom : 0 }]}
       >
         {pushed && (

@@ -13,10 +13,16 @@ import { themedStyles } from "@/theme/useTheme";
 
 import { OnTopContext } from "./Plane";
 
-type BackdropProps = { label: string; onDismiss(): void; children: ReactNode };
+type BackdropProps = {
+  label: string;
+  onDismiss(): void;
+  /** Is told the height that the keyboard leaves. */
+  onRoom?(height: number): void;
+  children: ReactNode;
+};
 
 /** What sheets and dialogs share: the scrim, the focus, and every way of backing out. */
-export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactElement {
+export function Backdrop({ label, onDismiss, onRoom, children }: BackdropProps): ReactElement {
   const styles = useStyles();
   const view = useRef<ViewInstance>(null);
   const dismiss = useEffectEvent(onDismiss);
@@ -60,7 +66,12 @@ export function Backdrop({ label, onDismiss, children }: BackdropProps): ReactEl
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView behavior="padding" style={styles.front}>
-        <View style={styles.front}>{children}</View>
+        <View
+          onLayout={({ nativeEvent }) => onRoom?.(nativeEvent.layout.height)}
+          style={styles.front}
+        >
+          {children}
+        </View>
       </KeyboardAvoidingView>
     </View>
   );

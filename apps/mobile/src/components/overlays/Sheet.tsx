@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
-import { Easing, useReducedMotion } from "react-native-reanimated";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { useWindowDimensions, View, type ViewProps } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/kit/Button";
@@ -46,27 +46,27 @@ export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProp
   const { top, bottom } = useSafeAreaInsets();
   const close = useClose();
   const mayDiscard = useDiscardQuestion();
-  const still = useReducedMotion();
+  const [room, setRoom] = useState(useWindowDimensions().height);
 
   async function dismiss(): Promise<void> {
     if (!dirty || (await mayDiscard())) close();
   }
 
   return (
-    <Backdrop label={title} onDismiss={dismiss}>
+    <Backdrop label={title} onDismiss={dismiss} onRoom={setRoom}>
       <BottomSheet
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}
-        // Under Reduce Motion, an opening slide can leave the library believing that it is closed.
-        animateOnMount={!still}
         animationConfigs={SLIDE}
         backgroundComponent={Background}
         enableContentPanningGesture={!hasSlider}
         enablePanDownToClose={!dirty}
         handleComponent={Handle}
+        // When the keyboard takes its room, the library moves a sheet anywhere but to the very top.
+        maxDynamicContentSize={room - top - space.lg}
         onClose={close}
-        topInset={top + space.lg}
+        topInset={top}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column gap="lg" style={[styles.content, { paddingBottom: bottom + space.lg }]}>
