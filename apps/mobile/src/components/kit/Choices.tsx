@@ -110,10 +110,9 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: corner.row,
     flexGrow: 1,
     maxWidth: "100%",
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    padding: space.xs,
   },
-  even: { flexBasis: 0, paddingHorizontal: space.xs },
+  even: { flexBasis: 0 },
   // Segments that may wrap each get an edge of their own.
   apart: { backgroundColor: colors.well, borderColor: colors.edge, borderWidth: 1 },
   chips: { rowGap: 0 },

@@ -1,12 +1,13 @@
-import type { ReactElement } from "react";
+import { use, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useWording } from "@/lib/i18n/useWording";
 import { corner } from "@/theme/scales";
+import { MAX_TEXT_SCALE } from "@/theme/typography";
 import { themedStyles, useTheme } from "@/theme/useTheme";
 
 import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { MaxScaleContext, Text } from "./Text";
 
 export function ProgressBar({ label, share }: { label: string; share: number }): ReactElement {
   const styles = useStyles();
@@ -39,12 +40,13 @@ export function Progress({ label, done, total, named }: ProgressProps): ReactEle
   const { t } = useWording();
   const styles = useStyles();
   const { cramped } = useTheme();
+  const stacked = use(MaxScaleContext) === MAX_TEXT_SCALE && cramped;
   const bar = <ProgressBar label={label} share={done / total} />;
   return (
     <Column gap="xs">
       <Row gap="md" wrap justify="space-between" style={styles.line}>
         {named && (
-          <Text variant="action" style={cramped && styles.ownLine}>
+          <Text variant="action" style={stacked && styles.ownLine}>
             {label}
           </Text>
         )}

@@ -24,7 +24,7 @@ type TextProps = NativeTextProps & {
   maxScale?: number;
 };
 
-/** Lowered around text that stays on screen, which would leave no room for what scrolls. */
+/** Lowered around what is pinned beside or over content, and would leave it no room. */
 export const MaxScaleContext = createContext(MAX_TEXT_SCALE);
 
 export function Text({

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
-import { Button, IconButton } from "@/components/kit/Button";
+import { Button } from "@/components/kit/Button";
 import type { IconName } from "@/components/kit/Icon";
 import { RecordRow } from "@/components/kit/RecordRow";
+import { MaxScaleContext } from "@/components/kit/Text";
 import { useWording } from "@/lib/i18n/useWording";
 import type { Day } from "@/lib/rules/calendar/days";
 import { sumOf } from "@/lib/rules/lists";
 import type { Entry } from "@/lib/rules/prayers/history";
-import { useTheme } from "@/theme/useTheme";
 
 const ICONS = {
   missed: "add-circle-outline",
@@ -25,13 +25,6 @@ export function EntryRow({ entry, today, onUndo }: EntryRowProps): ReactElement 
   const count = sumOf(entry.events, (event) => event.count);
   const what = t(`history.kinds.${kind}`);
   const when = nearDate(entry.date, today);
-  const spoken = t("common.named", { action: t("common.undo"), name: list([names, what, when]) });
-  const undo = (): void => onUndo(entry);
-  const button = useTheme().cramped ? (
-    <IconButton icon="arrow-undo-outline" label={spoken} onPress={undo} />
-  ) : (
-    <Button look="plain" label={t("common.undo")} spokenLabel={spoken} onPress={undo} />
-  );
 
   return (
     <RecordRow
@@ -46,7 +39,21 @@ export function EntryRow({ entry, today, onUndo }: EntryRowProps): ReactElement 
         },
         { icon: "calendar-outline", text: when },
       ]}
-      trailing={kind !== "excused" && button}
+      trailing={
+        kind !== "excused" && (
+          <MaxScaleContext value={1.3}>
+            <Button
+              look="plain"
+              label={t("common.undo")}
+              spokenLabel={t("common.named", {
+                action: t("common.undo"),
+                name: list([names, what, when]),
+              })}
+              onPress={() => onUndo(entry)}
+            />
+          </MaxScaleContext>
+        )
+      }
     />
   );
 }

@@ -55,7 +55,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
             <View style={[styles.pill, active && styles.active]}>
               <Icon name={active ? icon : `${icon}-outline`} color={color} />
             </View>
-            <Text variant="caption" color={color} maxScale={1.2} centered>
+            <Text variant="caption" color={color} maxScale={1.1} centered>
               {t(`tabs.${name}`)}
             </Text>
           </Touch>
