@@ -61,6 +61,9 @@ export function Sheet({ title, subtitle, dirty, hasSlider, children }: SheetProp
         animationConfigs={SLIDE}
         backgroundComponent={Background}
         enableContentPanningGesture={!hasSlider}
+        // No bounce, and so no spare edge below the screen for a browser to scroll into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enablePanDownToClose={!dirty}
         handleComponent={Handle}
         // When the keyboard takes its room, the library moves a sheet anywhere but to the very top.
