@@ -1,8 +1,8 @@
 import NativeSlider, {
   type SliderProps as NativeSliderProps,
 } from "@react-native-community/slider";
-import type { ReactElement } from "react";
-import { I18nManager, StyleSheet, View } from "react-native";
+import { useRef, type ReactElement } from "react";
+import { I18nManager, StyleSheet, View, type ViewInstance } from "react-native";
 
 import { TOUCH_TARGET } from "@/theme/scales";
 import { useTheme } from "@/theme/useTheme";
@@ -31,6 +31,7 @@ export function Slider({
   // The library follows I18nManager, which lags behind a live change of language.
   const { isRTL } = I18nManager.getConstants();
   const { value, step, onSlidingComplete } = rest;
+  const view = useRef<ViewInstance>(null);
   const forward = rightToLeft ? -1 : 1;
   const arrows: Record<string, number> = {
     ArrowUp: 1,
@@ -48,6 +49,7 @@ export function Slider({
   // completes a change made by a screen reader. This view is the control for all but a finger.
   return (
     <View
+      ref={view}
       accessible
       accessibilityRole="adjustable"
       accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
@@ -60,6 +62,8 @@ export function Slider({
       onAccessibilityAction={({ nativeEvent }) =>
         nudge(nativeEvent.actionName === "increment" ? 1 : -1)
       }
+      // A browser would move the focus once the drag had begun, and that cancels it.
+      onPointerDown={() => view.current?.focus()}
       onKeyDown={(event) => {
         const sign = arrows[event.nativeEvent.key];
         if (!sign) return;
