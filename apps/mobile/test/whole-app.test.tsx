@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { createWording } from "@/lib/i18n/wording";
 import { changeSettings } from "@/lib/rules/settings";
@@ -75,7 +76,7 @@ test("a new user adds three fasts, and makes one up with a screen-reader action"
   jest.spyOn(console, "warn").mockImplementation(() => undefined);
   await launch("en");
   await press("Skip");
-  await press("Fasts", "tab");
+  await press("Fasts", Platform.OS === "ios" ? "button" : "tab");
   await press("Add missed fast");
   await fireEvent.changeText(await screen.findByDisplayValue("1"), "3");
   await press("Add");

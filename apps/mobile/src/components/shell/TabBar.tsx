@@ -17,11 +17,11 @@ export const TABS = [
   { name: "more", icon: "grid" },
 ] as const;
 
-// On iOS "tablist" gives no trait, and on Android "tabbar" is not a role.
-const BAR_ROLE =
+// On iOS, "tablist" and "tab" give no trait. VoiceOver takes buttons in a "tabbar" for tabs.
+const ROLES =
   Platform.OS === "ios"
-    ? ({ accessibilityRole: "tabbar" } as const)
-    : ({ role: "tablist" } as const);
+    ? ({ bar: { accessibilityRole: "tabbar" }, tab: "button" } as const)
+    : ({ bar: { role: "tablist" }, tab: "tab" } as const);
 
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -29,7 +29,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
 
   return (
     <View
-      {...BAR_ROLE}
+      {...ROLES.bar}
       collapsable={false}
       aria-label={t("tabs.label")}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
@@ -46,7 +46,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
         return (
           <Touch
             key={name}
-            role="tab"
+            role={ROLES.tab}
             aria-selected={active}
             aria-label={t(`tabs.${name}`)}
             onPress={press}
