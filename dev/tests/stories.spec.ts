@@ -16,12 +16,10 @@ test.beforeEach(({ app }) => app.start());
 
 test("twelve years of prayers are entered in four taps and worked on for a week", async ({
   app,
-  page,
 }) => {
   await app.press("prayers.add");
   await app.press("backlog.title");
-  await app.field("backlog.units.years").click();
-  await page.keyboard.type("12");
+  await app.field("backlog.units.years").fill("12");
   await expect(app.text(app.literal("4,252 days", "٤٬٢٥٢ يومًا"))).toBeVisible();
   await expect(app.text(app.literal("21,260 prayers", "٢١٬٢٦٠ صلاة"))).toBeVisible();
   await app.press("backlog.save");

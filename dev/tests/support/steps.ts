@@ -10,7 +10,7 @@ import type { Prayer } from "@/lib/rules/records";
 import { App } from "./app";
 
 /** Waits until the element can be pressed, and gives its middle. */
-export async function middleOf(target: Locator): Promise<{ x: number; y: number }> {
+async function middleOf(target: Locator): Promise<{ x: number; y: number }> {
   await target.hover();
   const box = await target.boundingBox();
   if (!box) throw new Error("The element is not on screen");
