@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { requiredContext } from "@/lib/required-context";
 import { LEAVE_MS } from "@/theme/motion";
 
-type Message = { text: string; detail?: string; problem?: boolean; undo?(): void };
+export type Message = { text: string; detail?: string; problem?: boolean; undo?(): void };
 
 const DOUBLE_TAP_MS = 300;
 
