@@ -9,6 +9,8 @@ export type Theme = {
   colors: Colors;
   /** The app's own text size. The system applies its own on top. */
   fontScale: number;
+  /** Both sizes together. */
+  textScale: number;
   width: number;
   /** Text is so large for this width that two columns of it will not fit. */
   cramped: boolean;

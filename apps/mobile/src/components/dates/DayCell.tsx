@@ -87,7 +87,7 @@ export function DayCell({
 export function Legend({ marks }: { marks: readonly DayMark[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap gap="lg" justify="center" style={styles.legend}>
+    <Row wrap gap="lg" lineGap="xs" justify="center" style={styles.legend}>
       {marks.map(({ label, icon, tone }) => (
         <Row key={label} gap="xs">
           <Icon name={icon} size={14} color={tone} />
@@ -115,5 +115,5 @@ const useStyles = themedStyles((colors) => ({
   today: { borderColor: colors.brand, borderWidth: 1.5 },
   chosen: { backgroundColor: colors.brand },
   foot: { justifyContent: "center", minHeight: 19 },
-  legend: { padding: space.sm, rowGap: space.xs },
+  legend: { padding: space.sm },
 }));

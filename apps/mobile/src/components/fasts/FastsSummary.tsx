@@ -24,7 +24,7 @@ export function FastsSummary({ pending, total, outlook }: FastsSummaryProps): Re
   }
 
   return (
-    <Card look="hero" gap="sm">
+    <Card look="hero" gap="xs">
       <Row
         wrap
         align="baseline"
@@ -38,19 +38,17 @@ export function FastsSummary({ pending, total, outlook }: FastsSummaryProps): Re
       </Row>
       <Progress label={t("fasts.statuses.madeUp")} done={total - pending} total={total} />
       {pending > 0 && outlook && (
-        <Card look="well">
-          <Row gap="md">
-            {!cramped && <Icon name="moon-outline" color="goldInk" />}
-            <Column fill>
-              <Text variant="action">
-                {t("fasts.outlook.until", { count: outlook.daysUntilRamadan })}
-              </Text>
-              <Text variant="note" color="inkSoft">
-                {verdictOn(outlook)}
-              </Text>
-            </Column>
-          </Row>
-        </Card>
+        <Row gap="md">
+          {!cramped && <Icon name="moon-outline" color="goldInk" />}
+          <Column fill>
+            <Text variant="action">
+              {t("fasts.outlook.until", { count: outlook.daysUntilRamadan })}
+            </Text>
+            <Text variant="note" color="inkSoft">
+              {verdictOn(outlook)}
+            </Text>
+          </Column>
+        </Row>
       )}
     </Card>
   );

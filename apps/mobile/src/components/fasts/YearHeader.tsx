@@ -29,7 +29,7 @@ export function YearHeader({
       style={styles.header}
     >
       <Row>
-        <Row fill wrap align="baseline" style={styles.words}>
+        <Row fill wrap align="baseline" lineGap="none">
           <Text variant="heading">{name}</Text>
           <Text variant="note" color="inkSoft">
             {list(counts)}
@@ -41,4 +41,4 @@ export function YearHeader({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: space.xs }, words: { rowGap: 0 } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.xs } });

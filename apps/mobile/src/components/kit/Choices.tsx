@@ -72,7 +72,7 @@ export function Chips<Value extends string | number>({
       <Text variant="label" color="inkSoft">
         {label}
       </Text>
-      <Row wrap role={several ? "group" : "radiogroup"} aria-label={label} style={styles.chips}>
+      <Row wrap role={several ? "group" : "radiogroup"} aria-label={label} lineGap="none">
         {options.map((option) => {
           const chosen = several ? value.includes(option) : option === value;
           return (
@@ -115,7 +115,6 @@ const useStyles = themedStyles((colors) => ({
   even: { flexBasis: 0 },
   // Segments that may wrap each get an edge of their own.
   apart: { backgroundColor: colors.well, borderColor: colors.edge, borderWidth: 1 },
-  chips: { rowGap: 0 },
   chipTarget: { maxWidth: "100%", paddingVertical: space.xs },
   chip: {
     alignItems: "center",

@@ -1,10 +1,9 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { PixelRatio, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useWording } from "@/lib/i18n/useWording";
 import type { ColorName } from "@/theme/colors";
-import { MAX_TEXT_SCALE } from "@/theme/typography";
 import { useTheme } from "@/theme/useTheme";
 
 export const ICON_FONT = Ionicons.font;
@@ -19,9 +18,8 @@ const GROWTH = 0.25;
 type IconProps = { name: IconName; color?: ColorName; size?: number };
 
 export function Icon({ name, color = "brand", size = 22 }: IconProps): ReactElement {
-  const { colors, fontScale } = useTheme();
+  const { colors, textScale } = useTheme();
   const { rightToLeft } = useWording();
-  const textScale = Math.min(MAX_TEXT_SCALE, fontScale * PixelRatio.getFontScale());
   return (
     <Ionicons
       aria-hidden

@@ -44,7 +44,7 @@ export function Progress({ label, done, total, named }: ProgressProps): ReactEle
   const bar = <ProgressBar label={label} share={done / total} />;
   return (
     <Column gap="xs">
-      <Row gap="md" wrap justify="space-between" style={styles.line}>
+      <Row gap="md" wrap justify="space-between" lineGap="xs">
         {named && (
           <Text variant="action" style={stacked && styles.ownLine}>
             {label}
@@ -61,7 +61,6 @@ export function Progress({ label, done, total, named }: ProgressProps): ReactEle
 }
 
 const useStyles = themedStyles((colors) => ({
-  line: { rowGap: 2 },
   ownLine: { width: "100%" },
   track: {
     backgroundColor: colors.rule,

@@ -36,7 +36,7 @@ export function RecordRow({
   const text = (
     <>
       <Text variant="strong">{title}</Text>
-      <Row wrap gap="md" style={styles.captions}>
+      <Row wrap gap="md" lineGap="none">
         {captions.map((caption) => (
           <Row key={caption.icon} gap="xs">
             {!cramped && <Icon name={caption.icon} size={14} color="inkSoft" />}
@@ -82,5 +82,4 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 6,
   },
   text: { flex: 1, padding: space.sm },
-  captions: { rowGap: 0 },
 }));

@@ -27,7 +27,6 @@ function RowText({
   children,
 }: Labelled & { children?: ReactNode }): ReactElement {
   const { cramped } = useTheme();
-  const styles = useStyles();
   const note = caption ? (
     <Text variant="note" color="inkSoft">
       {caption}
@@ -38,7 +37,7 @@ function RowText({
       <Row gap={cramped ? "xs" : "md"}>
         {icon && !cramped && <Icon name={icon} color={danger ? "alert" : "brand"} />}
         <Column fill>
-          <Row wrap justify="space-between" style={styles.line}>
+          <Row wrap justify="space-between" lineGap="none">
             <Text variant="strong" color={danger ? "alert" : "ink"}>
               {label}
             </Text>
@@ -116,7 +115,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   pressed: { backgroundColor: colors.brandTint },
-  line: { rowGap: 0 },
   track: {
     alignItems: "flex-start",
     backgroundColor: colors.well,

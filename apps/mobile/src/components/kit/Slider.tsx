@@ -2,9 +2,9 @@ import NativeSlider, {
   type SliderProps as NativeSliderProps,
 } from "@react-native-community/slider";
 import { useRef, type ReactElement } from "react";
-import { I18nManager, StyleSheet, View, type ViewInstance } from "react-native";
+import { I18nManager, Platform, StyleSheet, View, type ViewInstance } from "react-native";
 
-import { TOUCH_TARGET } from "@/theme/scales";
+import { space, TOUCH_TARGET } from "@/theme/scales";
 import { useTheme } from "@/theme/useTheme";
 
 import { Directed } from "./Stack";
@@ -30,6 +30,7 @@ export function Slider({
   const { colors } = useTheme();
   // The library follows I18nManager, which lags behind a live change of language.
   const { isRTL } = I18nManager.getConstants();
+  const inverted = isRTL !== rightToLeft;
   const { value, step, onSlidingComplete } = rest;
   const view = useRef<ViewInstance>(null);
   const forward = rightToLeft ? -1 : 1;
@@ -75,12 +76,12 @@ export function Slider({
       <Directed aria-hidden rightToLeft={isRTL}>
         <NativeSlider
           {...rest}
-          inverted={isRTL !== rightToLeft}
+          inverted={inverted}
           maximumTrackTintColor={colors.edge}
           maximumValue={max}
           minimumTrackTintColor={colors.brand}
           minimumValue={min}
-          style={styles.slider}
+          style={[styles.slider, inverted && Platform.OS === "web" && styles.mirrored]}
           tapToSeek
           thumbTintColor={colors.brand}
         />
@@ -90,6 +91,8 @@ export function Slider({
 }
 
 const styles = StyleSheet.create({
-  place: { flexGrow: 1, flexShrink: 1 },
+  place: { flexGrow: 1, flexShrink: 1, marginHorizontal: space.sm },
   slider: { height: TOUCH_TARGET },
+  // In a browser the library inverts the value under the pointer, but not the drawing.
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

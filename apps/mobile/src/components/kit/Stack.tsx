@@ -5,6 +5,8 @@ import { space, type Space } from "@/theme/scales";
 
 type StackProps = ViewProps & {
   gap?: Space;
+  /** Between the lines of a row that wraps, where that differs. */
+  lineGap?: Space;
   align?: ViewStyle["alignItems"];
   justify?: ViewStyle["justifyContent"];
   /** Takes the room that its neighbours leave. */
@@ -19,6 +21,7 @@ export const GroupNameContext = createContext<string | null>(null);
 
 export function Column({
   gap = "none",
+  lineGap = gap,
   align,
   justify,
   fill,
@@ -32,7 +35,12 @@ export function Column({
       {...rest}
       aria-label={handedDown ? undefined : rest["aria-label"]}
       style={[
-        { gap: space[gap], alignItems: align, justifyContent: justify },
+        {
+          columnGap: space[gap],
+          rowGap: space[lineGap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         fill && styles.fill,
         style,
       ]}

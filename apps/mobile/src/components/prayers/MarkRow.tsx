@@ -19,7 +19,7 @@ export function MarkRow({ prayer, mark, onChange }: MarkRowProps): ReactElement 
   const { cramped } = useTheme();
   const name = t(`prayers.names.${prayer}`);
   return (
-    <Row wrap justify="space-between" style={styles.row}>
+    <Row wrap lineGap="none" justify="space-between" style={styles.row}>
       <Text variant="strong">{name}</Text>
       {mark === "excused" ? (
         <Text color="inkSoft">{t("log.notOwed")}</Text>
@@ -39,7 +39,7 @@ export function MarkRow({ prayer, mark, onChange }: MarkRowProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { alignContent: "center", minHeight: TOUCH_TARGET, rowGap: 0 },
+  row: { alignContent: "center", minHeight: TOUCH_TARGET },
   choice: { width: "66%" },
   whole: { width: "100%" },
 });

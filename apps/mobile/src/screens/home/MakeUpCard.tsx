@@ -20,13 +20,13 @@ import { useTheme } from "@/theme/useTheme";
 
 /** Fewer prayers than this are soon made up, and need no plan. */
 const WORTH_A_PLAN = 25;
-const FIVE_CELLS_WIDTH = 356;
+const FIVE_CELLS_WIDTH = 360;
 
 /** What is owed of each prayer, and the ways to make up with one tap. */
 export function MakeUpCard(): ReactElement {
   const { t } = useWording();
   const { open } = useOverlays();
-  const { width } = useTheme();
+  const { width, textScale } = useTheme();
   const settings = useLedger((ledger) => ledger.settings);
   const prayerTotals = useLedger((ledger) => ledger.prayerTotals);
   const debts = useLedger(({ fastDebts }) => fastDebts);
@@ -56,7 +56,7 @@ export function MakeUpCard(): ReactElement {
             key={prayer}
             prayer={prayer}
             pending={prayerTotals[prayer].pending}
-            thirds={settings.witr || width / settings.fontScale < FIVE_CELLS_WIDTH}
+            thirds={settings.witr || width / textScale < FIVE_CELLS_WIDTH}
             onMakeUp={makeUp}
           />
         ))}

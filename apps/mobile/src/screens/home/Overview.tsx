@@ -43,8 +43,8 @@ function ReminderTile(): ReactElement {
     <Tile
       icon="notifications-outline"
       label={t("home.nextReminder")}
-      value={due ? list([nearDate(due.day, today), time(due.time)]) : (none ?? "…")}
-      caption={due && t(`reminderTypes.${due.type}`)}
+      value={due ? nearDate(due.day, today) : (none ?? "…")}
+      caption={due && list([time(due.time), t(`reminderTypes.${due.type}`)])}
       onPress={() => router.push("/reminders")}
     />
   );

@@ -35,11 +35,11 @@ export function Surroundings({ children }: { children: ReactNode }): ReactElemen
   const scheme = choice === "system" ? systemScheme : choice;
   const display = useWindowDimensions();
   const [width, setWidth] = useState(Math.round(display.width));
-  const cramped =
-    width / Math.min(MAX_TEXT_SCALE, fontScale * display.fontScale) < TWO_COLUMN_WIDTH;
+  const textScale = Math.min(MAX_TEXT_SCALE, fontScale * display.fontScale);
+  const cramped = width / textScale < TWO_COLUMN_WIDTH;
   const theme = useMemo(
-    (): Theme => ({ scheme, colors: PALETTES[scheme], fontScale, width, cramped }),
-    [scheme, fontScale, width, cramped],
+    (): Theme => ({ scheme, colors: PALETTES[scheme], fontScale, textScale, width, cramped }),
+    [scheme, fontScale, textScale, width, cramped],
   );
   const backgroundColor = theme.colors.canvas;
 

@@ -74,7 +74,7 @@ export const basics = {
     tooSmall: "Enter {{min, number}} or more.",
     tooLarge: "Enter {{max, number}} or less.",
     tooLong: "Use at most {{max, number}} characters.",
-    noDate: "Choose a date.",
+    noDate: "A date is needed.",
   },
   tabs: {
     label: "Sections",
