@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { I18nManager, Platform } from "react-native";
 import Swipeable, {
   SwipeDirection,
@@ -40,6 +40,8 @@ export function SwipeRow({ forward, backward, children }: SwipeRowProps): ReactE
   const styles = useStyles();
   const { rightToLeft } = useWording();
   const swipeable = useRef<SwipeableMethods>(null);
+  // Most rows are never swiped, so what lies under one is drawn only once it is.
+  const [dragged, setDragged] = useState(false);
   const [left, right] = rightToLeft ? [backward, forward] : [forward, backward];
 
   const panel = ({ icon, label, danger }: SwipeAction): ReactElement => (
@@ -49,10 +51,14 @@ export function SwipeRow({ forward, backward, children }: SwipeRowProps): ReactE
       justify="center"
       style={[styles.panel, danger && styles.danger]}
     >
-      <Icon name={icon} color={danger ? "alert" : "onBrand"} />
-      <Text variant="label" color={danger ? "alert" : "onBrand"} maxScale={1.2} centered>
-        {label}
-      </Text>
+      {dragged && (
+        <>
+          <Icon name={icon} color={danger ? "alert" : "onBrand"} />
+          <Text variant="label" color={danger ? "alert" : "onBrand"} maxScale={1.2} centered>
+            {label}
+          </Text>
+        </>
+      )}
     </Column>
   );
 
@@ -66,7 +72,10 @@ export function SwipeRow({ forward, backward, children }: SwipeRowProps): ReactE
         overshootFriction={8}
         renderLeftActions={() => panel(left)}
         renderRightActions={() => panel(right)}
-        onSwipeableOpenStartDrag={dropClickAfterDrag}
+        onSwipeableOpenStartDrag={() => {
+          setDragged(true);
+          dropClickAfterDrag();
+        }}
         onSwipeableWillOpen={(direction) => {
           swipeable.current?.close();
           (direction === SwipeDirection.RIGHT ? left : right).run();

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from "react";
+import { useDeferredValue, useEffect, useState, type ReactElement } from "react";
 import { Platform, Text as NativeText, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -75,13 +75,15 @@ function Bar({ message }: { message: Message }): ReactElement {
 export function MessageBar({ atTop }: { atTop: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { message, announcement, bottomBars } = useStore(useOverlays().state);
+  const { message: latest, announcement, bottomBars } = useStore(useOverlays().state);
+  // The count that was tapped is drawn first, and its message just after.
+  const message = useDeferredValue(latest);
   return (
     <View
       role="status"
       style={[styles.place, atTop ? { top: insets.top } : { bottom: bottomBars || insets.bottom }]}
     >
-      {message && <Bar message={message} />}
+      {latest && message && <Bar message={message} />}
       {/* A browser has no call for announcing, and reads what appears in a status region. */}
       {Platform.OS === "web" && <NativeText style={styles.unseen}>{announcement}</NativeText>}
     </View>

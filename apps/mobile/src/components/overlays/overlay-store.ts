@@ -42,7 +42,7 @@ export type Overlays = {
   open(content: ReactElement, onClosed?: () => void): () => void;
   closeAll(): void;
   say(message: Message | null): void;
-  /** Tells a screen reader, and shows nothing. */
+  /** Tells a screen reader, and shows nothing. Of a run of quick taps, only the last is told. */
   announce(text: string): void;
 };
 
@@ -54,10 +54,14 @@ export function createOverlays(): Overlays {
     bottomBars: 0,
   }));
   let lastId = 0;
+  let announcing: ReturnType<typeof setTimeout> | undefined;
 
   function announce(announcement: string): void {
-    state.setState({ announcement });
-    AccessibilityInfo.announceForAccessibility(announcement);
+    clearTimeout(announcing);
+    announcing = setTimeout(() => {
+      state.setState({ announcement });
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }, DOUBLE_TAP_MS);
   }
 
   return {

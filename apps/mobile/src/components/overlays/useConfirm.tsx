@@ -22,30 +22,34 @@ export function ConfirmDialog({
   danger,
   details,
   onYes,
+  onNo,
   ...heading
-}: Question & { onYes(): void }): ReactElement {
+}: Question & { onYes(): void; onNo?(): void }): ReactElement {
   const { t } = useWording();
   const close = useClose();
-  function agree(): void {
-    onYes();
+  const answer = (tell?: () => void) => (): void => {
+    tell?.();
     close();
-  }
+  };
   return (
     <Dialog {...heading}>
       {details}
       <Row wrap>
-        <Button grow look="outline" label={no ?? t("common.cancel")} onPress={close} />
-        <Button grow look={danger ? "danger" : "solid"} label={yes} onPress={agree} />
+        <Button grow look="outline" label={no ?? t("common.cancel")} onPress={answer(onNo)} />
+        <Button grow look={danger ? "danger" : "solid"} label={yes} onPress={answer(onYes)} />
       </Row>
     </Dialog>
   );
 }
 
-/** Asks a question. Backing out in any way answers no. */
-export function useConfirm(): (question: Question) => Promise<boolean> {
+/** Asks a question. Backing out without answering gives null. */
+export function useConfirm(): (question: Question) => Promise<boolean | null> {
   const { open } = useOverlays();
   return (question) =>
     new Promise((answer) => {
-      open(<ConfirmDialog {...question} onYes={() => answer(true)} />, () => answer(false));
+      open(
+        <ConfirmDialog {...question} onYes={() => answer(true)} onNo={() => answer(false)} />,
+        () => answer(null),
+      );
     });
 }

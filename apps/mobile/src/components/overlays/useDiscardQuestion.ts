@@ -3,7 +3,7 @@ import { useWording } from "@/lib/i18n/useWording";
 import { useConfirm } from "./useConfirm";
 
 /** Asks before a form is left with something unsaved in it. */
-export function useDiscardQuestion(): () => Promise<boolean> {
+export function useDiscardQuestion(): () => Promise<boolean | null> {
   const { t } = useWording();
   const confirm = useConfirm();
   return () =>

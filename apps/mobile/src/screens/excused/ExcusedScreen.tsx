@@ -41,6 +41,7 @@ export function ExcusedScreen(): ReactElement {
       danger: true,
     };
     const fastsToo = ids.length > 0 && (await confirm(question));
+    if (fastsToo === null) return;
     await perform(together(deletePeriod(period.id), deleteFasts(fastsToo ? ids : [])), {
       text: t("excused.deleted"),
     });

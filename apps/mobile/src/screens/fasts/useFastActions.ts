@@ -30,7 +30,7 @@ export function useFastActions(): FastActions {
     const caution = cautionFor(others, day, reckoning);
     return caution && t(`fasts.cautions.${caution}`);
   }
-  const insists = (text: string): Promise<boolean> =>
+  const insists = (text: string): Promise<boolean | null> =>
     confirm({ title: t("fasts.recordAnywayTitle"), text, yes: t("fasts.recordAnyway") });
   const left = ({ fastDebts }: Ledger): string =>
     t("common.remaining", { count: pendingFasts(fastDebts) });
