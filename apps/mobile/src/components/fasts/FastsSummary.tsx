@@ -24,7 +24,7 @@ export function FastsSummary({ pending, total, outlook }: FastsSummaryProps): Re
   }
 
   return (
-    <Card look="hero" gap="xs">
+    <Card look="hero" gap="sm">
       <Row
         wrap
         align="baseline"

@@ -80,7 +80,7 @@ export const fasts = {
     outlook: {
       until: "{{count, days}} until the next Ramadan",
       unplanned: "Choose reminder days to see whether they are enough.",
-      enough: "Your chosen days are enough to finish before it.",
+      enough: "Your chosen days are enough to finish.",
       short: "Your chosen days fall {{count, days}} short.",
       tooFew: "Days left to fast before it: {{count, number}}. The rest can follow after Eid.",
     },
