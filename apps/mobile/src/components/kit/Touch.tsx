@@ -46,6 +46,8 @@ export function Touch({
       role={role}
       aria-label={group && label && !label.includes(group) ? `${group}: ${label}` : label}
       disabled={disabled}
+      // A phone shows a press at once. A browser would wait 50 ms, and draw it as the finger lifts.
+      {...{ delayPressIn: 0 }}
       onPress={press}
       onKeyDown={(event) => {
         // In a browser, Pressable answers to Space only on a button.
