@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 
 import { Progress } from "@/components/kit/Progress";
 import { Column } from "@/components/kit/Stack";
@@ -11,8 +11,13 @@ import { useLedger, useToday } from "@/lib/store/hooks";
 export function GoalProgress({ goal }: { goal: number }): ReactElement {
   const { t, date } = useWording();
   const today = useToday();
-  const done = useLedger(madeUpOn);
-  const pending = useLedger((ledger) => trackedTotal(ledger, "pending"));
+  // The prayer that was tapped is drawn first.
+  const { done, pending } = useDeferredValue(
+    useLedger((ledger, day) => ({
+      done: madeUpOn(ledger, day),
+      pending: trackedTotal(ledger, "pending"),
+    })),
+  );
   return (
     <Column gap="xs">
       <Progress named label={t("progress.todaysGoal")} done={done} total={goal} />
