@@ -77,8 +77,8 @@ test("denied permission shows a banner whose button mends it, and the rest works
   await app.press("permission.openSettings");
   await expect(banner).toBeHidden();
   await expectNext(app, "fastMakeup", { at: "2027-01-11T09:00" });
-  await expect(app.row(app.t("home.nextReminder"))).toContainText(
-    app.literal("11 January, 9:00 AM", "١١ يناير، ٩:٠٠ ص"),
+  await expect(app.row(app.t("home.nextReminder"))).toHaveAccessibleName(
+    new RegExp(app.literal("11 January, 9:00 AM", "١١ يناير، ٩:٠٠ ص")),
   );
 });
 
